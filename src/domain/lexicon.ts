@@ -47,7 +47,8 @@ export const TOPICS = [
 ] as const;
 export type Topic = (typeof TOPICS)[number];
 
-export interface Entry {
+/** The fields of an entry that lists show. */
+export interface EntrySummary {
   id: string;
   lemma: string;
   pos: PartOfSpeech;
@@ -56,11 +57,12 @@ export interface Entry {
   level: Level | null;
   topic: Topic;
   frequencyRank: number;
-  ipa: string;
   /** The meaning in the interface language. */
   meaning: string;
-  /** The Chinese meaning, in the script of the interface language. */
-  meaningZh: string;
+}
+
+export interface Entry extends EntrySummary {
+  ipa: string;
   /** The headword's form is marked with `**`. */
   exampleEs: string;
   exampleZh: string;

@@ -6,8 +6,10 @@ import type { SourceLocation } from '../sources/sourceError';
 import {
   chineseSentenceSchema,
   chineseTextSchema,
+  isSpeakable,
   plainTextSchema,
   spanishSentenceSchema,
+  UNSPEAKABLE_MESSAGE,
 } from '../sources/textSchemas';
 
 const wordListSchema = plainTextSchema.transform(text => text.split(','));
@@ -51,7 +53,7 @@ export const lexiconRowSchema = z
     meaningZh: chineseTextSchema,
     meaningEn: plainTextSchema,
     meaningJa: plainTextSchema,
-    exampleEs: spanishSentenceSchema,
+    exampleEs: spanishSentenceSchema.refine(isSpeakable, UNSPEAKABLE_MESSAGE),
     exampleZh: chineseSentenceSchema,
   })
   .refine(row => (row.pos === 'noun') === (row.gender !== null), {

@@ -28,3 +28,20 @@ export const spanishTextSchema = plainTextSchema.refine(
 );
 
 export const spanishSentenceSchema = spanishTextSchema.regex(/[.?!…»](\*\*)?$/, 'must end with sentence punctuation');
+
+export const slugSchema = z.string().regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, 'must be lower-case words joined by hyphens');
+
+export const translatedTextSchema = z.strictObject({ es: spanishTextSchema, zh: chineseTextSchema });
+
+const UNSPEAKABLE_PATTERN =
+  /[\d€%@&/ºª°+=]|\b[IVX]{2,}\b|\b(EE|UU|Avda|Tel|Tfno|etc|Dña|D|núm|dcha|izda)\.|\b(km|kg|cm|www)\b/;
+export const UNSPEAKABLE_MESSAGE =
+  'contains digits, symbols, Roman numerals or abbreviations, which speech synthesis misreads';
+
+export function isSpeakable(text: string): boolean {
+  return !UNSPEAKABLE_PATTERN.test(text);
+}
+
+export const sentenceSchema = translatedTextSchema
+  .extend({ spoken: plainTextSchema.optional() })
+  .refine(sentence => isSpeakable(sentence.spoken ?? sentence.es), `${UNSPEAKABLE_MESSAGE}; give "spoken" in words`);

@@ -1,10 +1,9 @@
 import { attachEnclitics, CLITICS, REFLEXIVE_PRONOUNS, splitEnclitics } from '../spanish/clitics';
-import { buildParadigm } from '../spanish/conjugation/paradigm';
+import { HABER } from '../spanish/conjugation/paradigm';
 import { AUXILIARY_TENSES, COMPOUND_TENSES, PERSONS } from '../spanish/conjugation/types';
 import { createSearchKey, splitFirstWord } from '../spanish/text';
 import { LEMMA_TAG, type Candidate } from './types';
 
-const HABER = buildParadigm('haber', { conjugationClass: 'haber' });
 const AUXILIARY_FORMS = COMPOUND_TENSES.flatMap(tense =>
   PERSONS.map((person, personIndex) => {
     const form = HABER[AUXILIARY_TENSES[tense]][personIndex] ?? '';

@@ -46,3 +46,8 @@ export function splitFirstWord(text: string): [firstWord: string, remainder: str
   const spaceIndex = text.indexOf(' ');
   return spaceIndex === -1 ? [text, ''] : [text.slice(0, spaceIndex), text.slice(spaceIndex)];
 }
+
+/** Counts words as an examiner does: groups of letters or digits between spaces. */
+export function countWords(text: string): number {
+  return text.split(/\s+/).filter(part => /[\p{L}\p{N}]/u.test(part)).length;
+}

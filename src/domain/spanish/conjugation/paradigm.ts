@@ -27,7 +27,7 @@ const FUTURE_ENDINGS = ['é', 'ás', 'á', 'emos', 'éis', 'án'];
 const CONDITIONAL_ENDINGS = ER_ENDINGS.impf;
 const PERSON_SUFFIXES = ['', 's', '', 'mos', 'is', 'n'];
 
-export function getRegularEndings(infinitive: string): typeof AR_ENDINGS {
+function getRegularEndings(infinitive: string): typeof AR_ENDINGS {
   if (infinitive.endsWith('ar')) return AR_ENDINGS;
   return infinitive.endsWith('er') ? ER_ENDINGS : IR_ENDINGS;
 }
@@ -125,3 +125,5 @@ export function buildParadigm(infinitive: string, inflection: VerbInflection): P
   const paradigm = buildClassParadigm(infinitive, inflection.conjugationClass);
   return { ...paradigm, participles: inflection.participles ?? paradigm.participles };
 }
+
+export const HABER = buildParadigm('haber', { conjugationClass: 'haber' });

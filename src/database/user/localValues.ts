@@ -1,0 +1,38 @@
+import sql, { type Sql } from 'sql-template-tag';
+import type { Writing } from '../../domain/exams/attempt';
+import type { DailyPlan } from '../../domain/plan/types';
+import { queryJson } from '../queryJson';
+import type { SqlDatabase } from '../types';
+
+/** Small values that stay on this phone. */
+export interface LocalValues {
+  ownerAccountId: string;
+  syncCursor: number;
+  dailyPlan: { signature: string; plan: DailyPlan };
+  [key: `sentenceIndex:${string}`]: number;
+  [key: `positionMs:${string}`]: number;
+  [key: `elapsedSeconds:${string}`]: number;
+  [key: `playCount:${string}`]: number;
+  [key: `draft:${string}`]: Writing;
+  [key: `notes:${string}`]: string;
+}
+
+export async function getLocalValue<TKey extends keyof LocalValues>(
+  database: SqlDatabase,
+  key: TKey,
+): Promise<LocalValues[TKey] | null> {
+  const [value] = await queryJson<LocalValues[TKey]>(database, sql`SELECT json FROM local_value WHERE key = ${key}`);
+  return value ?? null;
+}
+
+export function buildSetLocalValueStatement<TKey extends keyof LocalValues>(key: TKey, value: LocalValues[TKey]): Sql {
+  return sql`INSERT OR REPLACE INTO local_value (key, json) VALUES (${key}, ${JSON.stringify(value)})`;
+}
+
+export function setLocalValue<TKey extends keyof LocalValues>(
+  database: SqlDatabase,
+  key: TKey,
+  value: LocalValues[TKey],
+): Promise<void> {
+  return database.executeBatch([buildSetLocalValueStatement(key, value)]);
+}

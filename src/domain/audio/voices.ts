@@ -1,0 +1,15 @@
+import { sortBy } from 'es-toolkit';
+
+export interface SystemVoice {
+  id: string;
+  /** A BCP 47 tag. Some Android engines separate its parts with an underscore. */
+  language: string;
+  isInstalled: boolean;
+  isEnhanced: boolean;
+}
+
+/** Returns the installed es-ES voices, best first. Other Spanish voices are unusable because they have no /θ/. */
+export function selectCastilianVoices(voices: SystemVoice[]): SystemVoice[] {
+  const castilianVoices = voices.filter(voice => voice.isInstalled && /^es[-_]ES$/i.test(voice.language));
+  return sortBy(castilianVoices, [voice => Number(!voice.isEnhanced)]);
+}

@@ -1,0 +1,72 @@
+import { sumBy, uniq } from 'es-toolkit';
+import type { CountedStep, PlannerInput, PlanStep } from './types';
+
+type LessonActivity = keyof PlannerInput['nextLessons'];
+
+const ITEMS_PER_MINUTE: Record<CountedStep['kind'], number> = { review: 6, newWords: 2, mistakes: 2 };
+// Reviews never take more than this share, so a backlog after missed days is spread over the following days.
+const MAX_REVIEW_SHARE = 0.4;
+const MAX_MISTAKE_SHARE = 0.15;
+const MAX_NEW_WORD_SHARE = 0.25;
+const MAX_NEW_WORD_MINUTES = 10;
+const FINAL_PHASE_DAYS = 21;
+const EXAM_PHASE_DAYS = 60;
+
+function rotate<T>(items: T[], offset: number): T[] {
+  const index = offset % items.length;
+  return [...items.slice(index), ...items.slice(0, index)];
+}
+
+/** Exam practice comes first on one day in seven, on every other day within 60 days of the exam, and daily within 21. */
+function getExamPeriodDays(daysUntilExam: number | null): number {
+  if (daysUntilExam === null || daysUntilExam > EXAM_PHASE_DAYS) return 7;
+  return daysUntilExam > FINAL_PHASE_DAYS ? 2 : 1;
+}
+
+function orderActivities({ dayNumber, daysUntilExam, weakerGroupIndex }: PlannerInput): LessonActivity[] {
+  const examPeriodDays = getExamPeriodDays(daysUntilExam);
+  const periodNumber = Math.floor(dayNumber / examPeriodDays);
+  const groupActivities: LessonActivity[][] = [
+    ['readingTask', 'readingTask'],
+    ['listeningTask', 'speaking'],
+  ];
+  // The weaker group is listed twice, so it comes first twice as often.
+  const examCycle = [
+    ...groupActivities.flat(),
+    ...(weakerGroupIndex === undefined ? [] : (groupActivities[weakerGroupIndex] ?? [])),
+  ];
+  const examActivities = uniq(rotate(examCycle, periodNumber));
+  const courseActivities = rotate<LessonActivity>(['grammar', 'reading'], dayNumber - periodNumber);
+  return dayNumber % examPeriodDays === 0
+    ? [...examActivities, ...courseActivities]
+    : [...courseActivities, ...examActivities];
+}
+
+/** Returns today's steps. Their minutes never add up to more than input.dailyMinutes. */
+export function planDay(input: PlannerInput): PlanStep[] {
+  const { dailyMinutes } = input;
+  const steps: PlanStep[] = [];
+  const getFreeMinutes = (): number => dailyMinutes - sumBy(steps, step => step.minutes);
+
+  function addCountedStep(kind: CountedStep['kind'], availableCount: number, maxMinutes: number): number {
+    const itemCount = Math.min(
+      availableCount,
+      Math.floor(Math.min(maxMinutes, getFreeMinutes())) * ITEMS_PER_MINUTE[kind],
+    );
+    if (itemCount > 0) steps.push({ kind, itemCount, minutes: Math.ceil(itemCount / ITEMS_PER_MINUTE[kind]) });
+    return itemCount;
+  }
+
+  const lessons = orderActivities(input).flatMap(activity => input.nextLessons[activity] ?? []);
+  const hasBacklog = addCountedStep('review', input.dueCardCount, dailyMinutes * MAX_REVIEW_SHARE) < input.dueCardCount;
+  const mainLesson = lessons.find(lesson => lesson.minutes <= getFreeMinutes());
+  if (mainLesson) steps.push(mainLesson);
+  if (!hasBacklog) {
+    addCountedStep('newWords', input.newWordCount, Math.min(dailyMinutes * MAX_NEW_WORD_SHARE, MAX_NEW_WORD_MINUTES));
+  }
+  addCountedStep('mistakes', input.mistakeCount, dailyMinutes * MAX_MISTAKE_SHARE);
+  for (const lesson of lessons) {
+    if (lesson !== mainLesson && lesson.minutes <= getFreeMinutes()) steps.push(lesson);
+  }
+  return steps;
+}

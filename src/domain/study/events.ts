@@ -1,0 +1,61 @@
+import type { TestName } from '../exams/formats';
+import type { CriterionValues, RatedTestName } from '../exams/ratingScales';
+import type { ExerciseResponse } from '../exercises/checkAnswer';
+import type { ReviewRating } from '../flashcards/scheduling';
+import type { Level } from '../levels';
+import type { Topic } from '../lexicon';
+import type { QuestionSource } from './questions';
+
+export type LessonKind = 'grammar' | 'reading' | 'examTask' | 'speaking';
+
+/** subjectId is an entry id. */
+export type WordEventData =
+  | { type: 'wordSaved'; level: Level | null; topic: Topic; contextSentence?: string }
+  | { type: 'wordMarkedKnown'; level: Level | null; topic: Topic }
+  | { type: 'wordRated'; rating: ReviewRating }
+  | { type: 'wordDeleted' }
+  | { type: 'wordEventUndone'; undoneEventId: string };
+
+/** subjectId is the id of a grammar item, reading text, exam task or oral card. */
+export interface LessonEventData {
+  type: 'lessonCompleted';
+  kind: LessonKind;
+  level: Level;
+}
+
+/** subjectId is an exercise id. */
+export interface QuestionEventData {
+  type: 'questionAnswered';
+  source: QuestionSource;
+  response: ExerciseResponse | null;
+  isCorrect: boolean;
+}
+
+export interface TaskRating {
+  bands: CriterionValues;
+  rater: 'ai' | 'self';
+}
+
+/** subjectId is an attempt id. */
+export type AttemptEventData =
+  | { type: 'attemptStarted'; examId: string; examNumber: number; level: Level; tests: TestName[] }
+  | { type: 'itemAnswered'; itemId: string; optionIndex: number | null }
+  | { type: 'itemFlagged'; itemId: string; isFlagged: boolean }
+  | { type: 'writingSaved'; taskId: string; promptIndex: number; text: string }
+  | { type: 'testSubmitted'; test: TestName; correctCount?: number }
+  | { type: 'taskRated'; test: RatedTestName; taskNumber: number; rating: TaskRating }
+  | { type: 'attemptDiscarded' };
+
+export type StudyEventData = WordEventData | LessonEventData | QuestionEventData | AttemptEventData;
+
+export interface NewStudyEvent<TData extends StudyEventData = StudyEventData> {
+  subjectId: string;
+  data: TData;
+}
+
+/** One fact in the append-only log that all study state is computed from. */
+export interface StudyEvent<TData extends StudyEventData = StudyEventData> extends NewStudyEvent<TData> {
+  id: string;
+  /** Epoch milliseconds by the phone's clock. Events are ordered by their server sequence, never by this. */
+  occurredAt: number;
+}
