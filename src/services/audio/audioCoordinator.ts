@@ -1,0 +1,38 @@
+import type { AppServices } from '../interfaces/appServices';
+import { TaskQueue } from '../taskQueue';
+
+export type AudioDevices = Pick<AppServices, 'audioPlayer' | 'speechSynthesizer' | 'recorder' | 'speechRecognizer'>;
+
+/** Gives the audio devices to one owner at a time, so that sounds never overlap. */
+export class AudioCoordinator {
+  private ownerController = new AbortController();
+  private readonly queue = new TaskQueue();
+
+  constructor(readonly devices: AudioDevices) {}
+
+  /** Aborts the previous owner's signal and stops every device. The returned signal identifies the new owner. */
+  acquireDevices(): AbortSignal {
+    this.ownerController.abort();
+    this.ownerController = new AbortController();
+    const { audioPlayer, speechSynthesizer, recorder, speechRecognizer } = this.devices;
+    // One device that fails to stop must not keep the others running.
+    void this.queue.enqueueTask(() =>
+      Promise.allSettled([audioPlayer.pause(), speechSynthesizer.stop(), speechRecognizer.cancel(), recorder.stop()]),
+    );
+    return this.ownerController.signal;
+  }
+
+  releaseDevices(ownerSignal: AbortSignal | undefined): void {
+    if (ownerSignal && !ownerSignal.aborted) this.acquireDevices();
+  }
+
+  /** Runs command after all earlier ones have finished, unless ownerSignal has lost the devices by then. */
+  runCommand<TResult>(
+    ownerSignal: AbortSignal | undefined,
+    command: (devices: AudioDevices) => Promise<TResult>,
+  ): Promise<TResult | undefined> {
+    return this.queue.enqueueTask(async () =>
+      ownerSignal && !ownerSignal.aborted ? command(this.devices) : undefined,
+    );
+  }
+}

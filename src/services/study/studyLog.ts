@@ -1,0 +1,57 @@
+import uuid from 'react-native-uuid';
+import type { SqlDatabase } from '../../database/types';
+import { clearUserData } from '../../database/user/clearUserData';
+import { buildSetLocalValueStatement, getLocalValue, setLocalValue } from '../../database/user/localValues';
+import { buildStoreEventsStatements, type StoredEvent } from '../../database/user/studyEvents';
+import type { NewStudyEvent } from '../../domain/study/events';
+import type { Clock } from '../interfaces/device';
+import { Observable } from '../observable';
+import { TaskQueue } from '../taskQueue';
+
+/** The only writer of study_event and its projections. Writes are queued, because each reads before it writes. */
+export class StudyLog {
+  /** Set after every committed change, to where the change came from. */
+  readonly lastChangeOrigin = new Observable<'local' | 'server' | null>(null);
+  private readonly queue = new TaskQueue();
+
+  constructor(
+    private readonly database: SqlDatabase,
+    private readonly clock: Clock,
+  ) {}
+
+  /** Stores the events in one transaction and returns their ids. */
+  appendEvents(newEvents: NewStudyEvent[]): Promise<string[]> {
+    const events = newEvents.map(event => ({
+      ...event,
+      id: uuid.v4(),
+      occurredAt: this.clock.getTime(),
+      serverSequence: null,
+    }));
+    return this.queue.enqueueTask(async () => {
+      await this.database.executeBatch(await buildStoreEventsStatements(this.database, events));
+      this.lastChangeOrigin.setValue('local');
+      return events.map(event => event.id);
+    });
+  }
+
+  /** Stores a page of accountId's log with its cursor, unless the phone changed owner while it was being fetched. */
+  storePulledEvents(accountId: string, events: StoredEvent[], cursor: number): Promise<void> {
+    return this.queue.enqueueTask(async () => {
+      if ((await getLocalValue(this.database, 'ownerAccountId')) !== accountId) return;
+      const statements = await buildStoreEventsStatements(this.database, events);
+      await this.database.executeBatch([...statements, buildSetLocalValueStatement('syncCursor', cursor)]);
+      this.lastChangeOrigin.setValue('server');
+    });
+  }
+
+  setOwner(accountId: string): Promise<void> {
+    return this.queue.enqueueTask(() => setLocalValue(this.database, 'ownerAccountId', accountId));
+  }
+
+  clearData(): Promise<void> {
+    return this.queue.enqueueTask(async () => {
+      await clearUserData(this.database);
+      this.lastChangeOrigin.setValue('local');
+    });
+  }
+}
