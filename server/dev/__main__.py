@@ -66,7 +66,8 @@ def run_dev_server() -> None:
     Controller(mail_sink, hostname=HOST, port=MAIL_SINK_PORT).start()
     with serve_in_thread(create_stand_in_app(StandInModel(), mail_sink), STAND_IN_PORT), run_worker():
         create_job_queue(settings).send_task(IMPORT_NEWS_JOB)
-        uvicorn.run("dev.api:app", host=HOST, port=API_PORT, access_log=False, log_level="info")
+        print(f"API: http://{HOST}:{API_PORT}/docs", flush=True)
+        uvicorn.run("dev.api:app", host=HOST, port=API_PORT, log_level="warning")
 
 
 run_dev_server()

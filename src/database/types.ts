@@ -20,3 +20,8 @@ export interface ContentSource {
   database: SqlReader;
   language: UiLanguage;
 }
+
+export interface LocalSources {
+  content: ContentSource;
+  userDatabase: SqlDatabase;
+}

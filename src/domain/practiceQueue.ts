@@ -10,6 +10,7 @@ export interface PracticeQueue<TItem, TOutcome> {
   currentItem: TItem | undefined;
   isRepetition: boolean;
   passedCount: number;
+  totalCount: number;
   steps: PracticeStep<TItem, TOutcome>[];
 }
 
@@ -31,6 +32,7 @@ export function replayPracticeQueue<TItem, TOutcome>(
     currentItem: queue[steps.length],
     isRepetition: steps.length >= items.length,
     passedCount: steps.filter(step => isPass(step.outcome)).length,
+    totalCount: items.length,
     steps,
   };
 }

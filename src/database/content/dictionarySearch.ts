@@ -2,13 +2,13 @@ import { sortBy, uniqBy } from 'es-toolkit';
 import sql, { empty, join, raw, type Sql } from 'sql-template-tag';
 import type { EntrySummary } from '../../domain/lexicon';
 import { containsHanOrKana, normalizeEnglishSense, rankMeaningMatch } from '../../domain/lookup/meanings';
+import { MAX_QUERY_LENGTH } from '../../domain/lookup/types';
 import { listOneEditKeys } from '../../domain/lookup/typos';
 import { createSearchKey, normalizeInput } from '../../domain/spanish/text';
 import type { ContentSource } from '../types';
 import { getSummaryColumns } from './columns';
 import { findSpanishMatches, type EntryMatch } from './lookup';
 
-export const MAX_QUERY_LENGTH = 80;
 const COMPLETION_LIMIT = 12;
 const MEANING_MATCH_LIMIT = 30;
 const MEANING_CANDIDATE_LIMIT = 300;

@@ -31,7 +31,7 @@ export interface AiResults {
   dialogue: { level: Level; topic: CurriculumTopic; reply: ApiSchemas['Dialogue'] };
   /** subjectId is an attempt id and a task id. */
   writingAssessment: { reply: ApiSchemas['WritingAssessment'] };
-  /** subjectId is an oral card id, preceded by an attempt id in a mock exam. */
+  /** subjectId is an oral card id, or the attempt id in a mock exam. */
   conversation: ConversationResult;
 }
 

@@ -1,6 +1,6 @@
 import sql, { type Sql } from 'sql-template-tag';
 import type { Writing } from '../../domain/exams/attempt';
-import type { DailyPlan } from '../../domain/plan/types';
+import type { PlanStep } from '../../domain/plan/types';
 import { queryJson } from '../queryJson';
 import type { SqlDatabase } from '../types';
 
@@ -8,13 +8,14 @@ import type { SqlDatabase } from '../types';
 export interface LocalValues {
   ownerAccountId: string;
   syncCursor: number;
-  dailyPlan: { signature: string; plan: DailyPlan };
+  dailyPlan: { signature: string; steps: PlanStep[] };
   [key: `sentenceIndex:${string}`]: number;
   [key: `positionMs:${string}`]: number;
-  [key: `elapsedSeconds:${string}`]: number;
+  [key: `remainingSeconds:${string}`]: number;
   [key: `playCount:${string}`]: number;
-  [key: `draft:${string}`]: Writing;
+  [key: `drafts:${string}`]: Partial<Record<string, Writing>>;
   [key: `notes:${string}`]: string;
+  [key: `unsentTurn:${string}`]: string;
 }
 
 export async function getLocalValue<TKey extends keyof LocalValues>(

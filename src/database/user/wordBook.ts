@@ -15,9 +15,9 @@ export function listWordBookItems(database: SqlDatabase): Promise<WordBookItem[]
   return database.query(sql`${SELECT_ITEMS} ORDER BY added_at DESC`);
 }
 
-/** Returns the cards that are due soonest, whether or not they are due today. */
-export function listNextItems(database: SqlDatabase, limit: number): Promise<WordBookItem[]> {
-  return database.query(sql`${SELECT_ITEMS} ORDER BY due_at LIMIT ${limit}`);
+/** Returns the longest overdue card first. */
+export function listDueItems(database: SqlDatabase, day: StudyDay, limit: number): Promise<WordBookItem[]> {
+  return database.query(sql`${SELECT_ITEMS} WHERE due_at < ${getStudyDayEnd(day)} ORDER BY due_at LIMIT ${limit}`);
 }
 
 export function countDueItems(database: SqlDatabase, day: StudyDay): Promise<number> {

@@ -64,3 +64,7 @@ export function computeAttempt(events: StudyEvent[]): ExamAttempt | null {
 export function getCurrentTest(attempt: ExamAttempt): TestName | undefined {
   return attempt.tests.find(test => !attempt.submissions[test]);
 }
+
+export function isAnswered(attempt: ExamAttempt, itemId: string): boolean {
+  return typeof attempt.answers[itemId] === 'number';
+}

@@ -9,12 +9,13 @@ export interface ExamQuestion extends Question {
 }
 
 /** Returns a task's items as self-contained questions, each with the texts, recording and options that it needs. */
-export function listTaskQuestions(exam: MockExam, task: ExamTask): ExamQuestion[] {
+function listTaskQuestions(exam: MockExam, task: ExamTask): ExamQuestion[] {
   const taskSummary = pick(task, ['id', 'test', 'taskNumber', 'genre']);
   return task.items.map(item => ({
     task,
     exercise: {
       ...item,
+      instructions: task.instructions,
       options: item.options ?? task.pool ?? [],
       passages: item.passages ?? task.passages,
       recording: item.recording ?? task.recording,

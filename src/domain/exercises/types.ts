@@ -36,6 +36,8 @@ export interface ChoiceOption {
 
 interface ExerciseBase {
   id: string;
+  /** The Spanish instructions of the exam task that the exercise belongs to. */
+  instructions?: string;
   explanation: string;
   /** The words of the passage or recording that justify the answer. */
   evidence?: string;

@@ -1,6 +1,7 @@
 import type { PartOfSpeech } from '../lexicon';
 
 export const LEMMA_TAG = 'lemma';
+export const MAX_QUERY_LENGTH = 80;
 
 /** The fields of an entry that analysis and ranking read. */
 export interface LookupEntry {

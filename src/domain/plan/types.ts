@@ -1,12 +1,10 @@
 import type { ExamTaskSummary } from '../exams/types';
-import type { Level } from '../levels';
 
 export const DAILY_MINUTE_OPTIONS = [10, 15, 20, 30, 45, 60] as const;
 
 /** A step that is complete once the lesson with lessonId is. */
 export type LessonStep = { minutes: number; lessonId: string } & (
-  | { kind: 'grammar' | 'reading' | 'speaking'; titleEs: string; titleZh: string }
-  | { kind: 'examTask'; examId: string; task: ExamTaskSummary }
+  { kind: 'grammar' | 'reading' | 'speaking' } | { kind: 'examTask'; examId: string; task: ExamTaskSummary }
 );
 
 /** A step that is complete once the learner has done itemCount items today. */
@@ -17,11 +15,6 @@ export interface CountedStep {
 }
 
 export type PlanStep = LessonStep | CountedStep;
-
-export interface DailyPlan {
-  level: Level;
-  steps: PlanStep[];
-}
 
 export interface PlannerInput {
   dailyMinutes: number;
@@ -36,3 +29,6 @@ export interface PlannerInput {
   /** The next uncompleted lesson of each activity, among those that the learner can open. */
   nextLessons: Partial<Record<'grammar' | 'reading' | 'readingTask' | 'listeningTask' | 'speaking', LessonStep>>;
 }
+
+/** The number of new words in a session that is not part of the plan. */
+export const NEW_WORD_BATCH_SIZE = 10;

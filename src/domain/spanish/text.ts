@@ -51,3 +51,9 @@ export function splitFirstWord(text: string): [firstWord: string, remainder: str
 export function countWords(text: string): number {
   return text.split(/\s+/).filter(part => /[\p{L}\p{N}]/u.test(part)).length;
 }
+
+/** Returns true if one of texts contains searchText, ignoring case, accents and punctuation. */
+export function containsSearchText(texts: string[], searchText: string): boolean {
+  if (searchText === '') return true;
+  return createSearchKey(normalizeInput(texts.join(' '))).includes(createSearchKey(normalizeInput(searchText)));
+}

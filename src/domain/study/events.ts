@@ -1,12 +1,12 @@
 import type { TestName } from '../exams/formats';
 import type { CriterionValues, RatedTestName } from '../exams/ratingScales';
-import type { ExerciseResponse } from '../exercises/checkAnswer';
+import { checkResponse, type ExerciseResponse } from '../exercises/checkAnswer';
 import type { ReviewRating } from '../flashcards/scheduling';
 import type { Level } from '../levels';
-import type { Topic } from '../lexicon';
-import type { QuestionSource } from './questions';
+import type { EntrySummary, Topic } from '../lexicon';
+import type { Question, QuestionSource } from './questions';
 
-export type LessonKind = 'grammar' | 'reading' | 'examTask' | 'speaking';
+export type LessonKind = 'grammar' | 'reading' | 'examTask' | 'speaking' | 'mistakes';
 
 /** subjectId is an entry id. */
 export type WordEventData =
@@ -16,7 +16,7 @@ export type WordEventData =
   | { type: 'wordDeleted' }
   | { type: 'wordEventUndone'; undoneEventId: string };
 
-/** subjectId is the id of a grammar item, reading text, exam task or oral card. */
+/** subjectId is the id of a grammar item, reading text, exam task, oral card or day's mistake practice. */
 export interface LessonEventData {
   type: 'lessonCompleted';
   kind: LessonKind;
@@ -58,4 +58,22 @@ export interface StudyEvent<TData extends StudyEventData = StudyEventData> exten
   id: string;
   /** Epoch milliseconds by the phone's clock. Events are ordered by their server sequence, never by this. */
   occurredAt: number;
+}
+
+export function createWordSavedEvent({ id, level, topic }: EntrySummary, contextSentence?: string): NewStudyEvent {
+  return { subjectId: id, data: { type: 'wordSaved', level, topic, contextSentence } };
+}
+
+export function createLessonCompletedEvent(kind: LessonKind, lesson: { id: string; level: Level }): NewStudyEvent {
+  return { subjectId: lesson.id, data: { type: 'lessonCompleted', kind, level: lesson.level } };
+}
+
+/** A null response is a question left blank. */
+export function createAnswerEvent({ exercise, source }: Question, response: ExerciseResponse | null): NewStudyEvent {
+  const isCorrect = response !== null && checkResponse(exercise, response) === 'correct';
+  return { subjectId: exercise.id, data: { type: 'questionAnswered', source, response, isCorrect } };
+}
+
+export function createUndoEvents(entryId: string, eventIds: string[]): NewStudyEvent[] {
+  return eventIds.map(undoneEventId => ({ subjectId: entryId, data: { type: 'wordEventUndone', undoneEventId } }));
 }

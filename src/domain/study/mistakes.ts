@@ -1,3 +1,4 @@
+import { canAccessLevel } from '../access';
 import { getStudyDay, type StudyDay } from '../studyDay';
 import type { StudyEvent } from './events';
 import type { QuestionSource } from './questions';
@@ -31,4 +32,13 @@ export function getMistakeGroupKey(source: MistakeSource): string {
   if (source.kind === 'exam') return `exam:${source.level}:${source.task.test}:${source.task.taskNumber}`;
   if (source.kind === 'reading') return `reading:${source.level}`;
   return source.kind === 'conjugation' ? `conjugation:${source.tense}` : source.kind;
+}
+
+export function getMistakePracticeId(day: StudyDay): string {
+  return `mistakes:${day}`;
+}
+
+/** Conjugations and AI corrections belong to no level, so they are always open. */
+export function canOpenMistake({ source }: Mistake, isPremium: boolean): boolean {
+  return !('level' in source) || canAccessLevel(source.level, isPremium);
 }

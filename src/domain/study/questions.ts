@@ -1,5 +1,6 @@
 import type { ExamTaskSummary } from '../exams/types';
 import type { Exercise } from '../exercises/types';
+import type { GrammarItem, ReadingText } from '../lessons';
 import type { Level } from '../levels';
 import type { TableTense } from '../spanish/conjugation/conjugationTable';
 import type { Person } from '../spanish/conjugation/types';
@@ -23,4 +24,16 @@ export type QuestionSource =
 export interface Question {
   exercise: Exercise;
   source: QuestionSource;
+}
+
+export function listGrammarQuestions({ id, level, exercises }: GrammarItem): Question[] {
+  return exercises.map(exercise => ({ exercise, source: { kind: 'grammar', level, grammarId: id } }));
+}
+
+export function listReadingQuestions({ id, level, titleEs, paragraphs, questions }: ReadingText): Question[] {
+  const text = paragraphs.map(sentences => sentences.map(sentence => sentence.es).join(' ')).join('\n\n');
+  return questions.map(question => ({
+    exercise: { ...question, passages: [{ title: titleEs, text }] },
+    source: { kind: 'reading', level, readingId: id },
+  }));
 }

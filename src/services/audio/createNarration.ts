@@ -1,6 +1,7 @@
 import { selectAudioSource } from '../../domain/audio/playback';
 import { selectCastilianVoices } from '../../domain/audio/voices';
 import type { Level } from '../../domain/levels';
+import type { Track } from '../interfaces/audio';
 import type { AppRuntime } from '../runtime';
 import { FileNarration } from './fileNarration';
 import type { Narration } from './narration';
@@ -8,8 +9,8 @@ import { VoiceNarration, type NarrationLine } from './voiceNarration';
 
 export interface NarrationRequest {
   lines: NarrationLine[];
-  /** The pack clip with the same text, if the content has one. */
-  clip?: { level: Level | null; audioKey: string };
+  /** The pack clip with the same text, if the content has one. sentenceIndex selects one sentence of it. */
+  clip?: { level: Level | null; audioKey: string; sentenceIndex?: number };
   /** Given for long-form audio, and shown on the lock screen. */
   title?: string;
 }
@@ -27,7 +28,9 @@ export async function createNarration(runtime: AppRuntime, request: NarrationReq
   );
   if (source === 'pack' && clip) {
     const title = request.title ?? request.lines[0]?.text ?? '';
-    return new FileNarration(audio, async () => ({ url: await packReader.extractClip(clip), title }), clip.sentences);
+    const excerpt = clip.sentences[request.clip?.sentenceIndex ?? -1];
+    const prepareTrack = async (): Promise<Track> => ({ url: await packReader.extractClip(clip), title });
+    return new FileNarration(audio, prepareTrack, excerpt ? [excerpt] : clip.sentences, excerpt?.endMs);
   }
   return voice ? new VoiceNarration(audio, request.lines, voice.id) : null;
 }

@@ -12,6 +12,7 @@ export class FileNarration extends Narration {
     coordinator: AudioCoordinator,
     private readonly prepareTrack: () => Promise<Track>,
     sentences: TimeRange[] = [],
+    private readonly stopPositionMs = Infinity,
   ) {
     super(coordinator, sentences);
   }
@@ -64,15 +65,14 @@ export class FileNarration extends Narration {
       this.markFailed();
     } else if (event.type === 'ended') {
       this.markEnded();
-      if (isRepeating) {
-        this.seekToSentence(sentenceIndex);
-        this.play();
-      }
+      if (isRepeating) this.playFromSentence(sentenceIndex);
     } else if (this.pendingCommandCount > 0) {
       // The event describes the player before the pending command.
     } else if (event.type !== 'progress') {
       // The lock screen, a headset or a phone call changed the player.
       this.state.mergeValue({ status: event.type });
+    } else if (event.positionMs >= this.stopPositionMs) {
+      this.markEnded();
     } else if (isRepeating && event.positionMs >= (this.sentences[sentenceIndex]?.endMs ?? Infinity)) {
       this.seekToSentence(sentenceIndex);
     } else {

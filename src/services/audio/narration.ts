@@ -48,6 +48,11 @@ export abstract class Narration {
     this.seekTo(this.sentences[clamp(sentenceIndex, 0, this.sentences.length - 1)]?.startMs ?? 0);
   }
 
+  playFromSentence(sentenceIndex: number): void {
+    this.seekToSentence(sentenceIndex);
+    if (this.state.getValue().status !== 'playing') this.play();
+  }
+
   stop(): void {
     this.coordinator.releaseDevices(this.ownerSignal);
   }

@@ -32,7 +32,7 @@ function respellArStem(stem: string, ending: string): string {
 }
 
 function respellErIrStem(stem: string, ending: string): string {
-  const needsY = /[^gq][uü]$|gü$/.test(stem) && /^[aáeo]/.test(ending);
+  const needsY = /[^gq][uúü]$|gü$/.test(stem) && /^[aáeo]/.test(ending);
   if (needsY) return `${stem.replace(/ü$/, 'u')}y`;
   if (!/^[aáo]/.test(ending)) return stem;
   return stem

@@ -1,0 +1,51 @@
+import { stripMarkup } from '../../src/domain/markup';
+import { findEntry, readDocument } from '../../test/content';
+import { searchDictionary, sendTurn } from '../support/actions';
+import { test } from '../support/fixtures';
+
+test('pronunciation', async ({ phone, t, captureScreen }) => {
+  const scriptedSpeech = stripMarkup((await findEntry('perro')).exampleEs).replace('perr', 'per');
+  await phone.launchApp({ controls: { scriptedSpeech } });
+  await searchDictionary(phone, 'perros');
+  await phone.pressButton('perros el perro');
+  await phone.pressButton(t('pronunciation.practiseSentence'));
+  await phone.pressButton(t('speech.startSpeaking'));
+  await captureScreen('speaking-pronunciation-listening');
+  await phone.pressButton(t('speech.stopSpeaking'));
+  await captureScreen('speaking-pronunciation-score');
+  await phone.pressButton(t('pronunciation.getFeedback'));
+  await phone.page.getByRole('heading', { name: t('ai.feedback') }).scrollIntoViewIfNeeded();
+  await captureScreen('speaking-pronunciation-feedback');
+  await phone.pressButton(t('pronunciation.practisePairs'));
+  await captureScreen('speaking-minimal-pairs');
+  await phone.setControls({ recognizer: 'unavailable' });
+  await phone.pressButton(t('pronunciation.practiseWord', { word: 'caro' }));
+  await phone.pressButton(t('speech.startSpeaking'));
+  await captureScreen('speaking-pronunciation-unavailable');
+  await phone.goBack();
+  await phone.setControls({ microphone: 'denied' });
+  await phone.pressButton(t('pronunciation.practiseWord', { word: 'caro' }));
+  await captureScreen('speaking-pronunciation-denied');
+});
+
+test('oral exam', async ({ phone, t, captureScreen }) => {
+  await phone.launchApp();
+  await phone.getText(t('home.speakingCaption')).click();
+  await phone.selectOption('A2');
+  await phone.selectOption('Tarea 2');
+  await captureScreen('speaking-tasks');
+  await phone.getText((await readDocument('oral_card', 'a2-oral-2-1')).titleEs).click();
+  await captureScreen('speaking-task');
+  await phone.pressButton(t('speaking.modes.exam'));
+  await captureScreen('speaking-preparation');
+  await phone.pressButton(t('speaking.begin'));
+  await phone.getText(t('speaking.monologueHint')).waitFor();
+  await captureScreen('speaking-chat-exam');
+  await phone.goBack();
+  await phone.pressButton(t('speaking.modes.practice'));
+  await sendTurn(phone, 'Veo a cuatro personas. Yo gusto esta foto.');
+  await captureScreen('speaking-chat');
+  await phone.pressButton(t('speaking.finish'));
+  await phone.getText(t('speaking.transcript')).waitFor();
+  await captureScreen('speaking-report');
+});

@@ -1,0 +1,71 @@
+import {
+  createAnswerEvent,
+  createLessonCompletedEvent,
+  type AttemptEventData,
+  type NewStudyEvent,
+} from '../study/events';
+import { isAnswered, type ExamAttempt, type Writing } from './attempt';
+import type { ObjectiveTestName } from './formats';
+import { countCorrectItems } from './scoring';
+import { hasExclusiveOptions, listExamQuestions } from './taskQuestions';
+import type { ExamTask, MockExam } from './types';
+
+export const EMPTY_WRITING: Writing = { promptIndex: 0, text: '' };
+
+export function createAttemptEvents(attempt: ExamAttempt, ...eventData: AttemptEventData[]): NewStudyEvent[] {
+  return eventData.map(data => ({ subjectId: attempt.id, data }));
+}
+
+/** In a matching task, choosing an option takes it away from the item that had it. */
+export function createSelectionEvents(
+  attempt: ExamAttempt,
+  task: ExamTask,
+  itemId: string,
+  optionIndex: number,
+): NewStudyEvent[] {
+  const displacedItems = task.items.filter(
+    item => hasExclusiveOptions(task) && item.id !== itemId && attempt.answers[item.id] === optionIndex,
+  );
+  return createAttemptEvents(
+    attempt,
+    ...displacedItems.map((item): AttemptEventData => ({ type: 'itemAnswered', itemId: item.id, optionIndex: null })),
+    { type: 'itemAnswered', itemId, optionIndex },
+  );
+}
+
+/** A blank item scores nothing, but only an answered one can enter the mistake notebook. */
+export function createObjectiveSubmissionEvents(
+  attempt: ExamAttempt,
+  exam: MockExam,
+  test: ObjectiveTestName,
+): NewStudyEvent[] {
+  const answeredQuestions = listExamQuestions(exam).filter(
+    ({ task, exercise }) => task.test === test && isAnswered(attempt, exercise.id),
+  );
+  const completedTasks = exam[test].filter(task => task.items.every(item => isAnswered(attempt, item.id)));
+  return [
+    ...createAttemptEvents(attempt, {
+      type: 'testSubmitted',
+      test,
+      correctCount: countCorrectItems(exam[test], attempt.answers),
+    }),
+    ...answeredQuestions.map(question => createAnswerEvent(question, attempt.answers[question.exercise.id] ?? null)),
+    ...completedTasks.map(task => createLessonCompletedEvent('examTask', { id: task.id, level: exam.level })),
+  ];
+}
+
+/** A blank text needs no rater: it gets band 0 at once. */
+export function createWritingSubmissionEvents(
+  attempt: ExamAttempt,
+  exam: MockExam,
+  drafts: ExamAttempt['writings'],
+): NewStudyEvent[] {
+  const taskEvents = exam.writing.flatMap(({ id: taskId, taskNumber }): AttemptEventData[] => {
+    const writing = drafts[taskId] ?? EMPTY_WRITING;
+    const savedEvent: AttemptEventData = { type: 'writingSaved', taskId, ...writing };
+    return writing.text.trim() === ''
+      ? [savedEvent, { type: 'taskRated', test: 'writing', taskNumber, rating: { bands: {}, rater: 'self' } }]
+      : [savedEvent];
+  });
+  return createAttemptEvents(attempt, ...taskEvents, { type: 'testSubmitted', test: 'writing' });
+}

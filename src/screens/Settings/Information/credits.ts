@@ -1,0 +1,15 @@
+export const CREDITS: [work: string, authors: string, licence: string][] = [
+  ['English Wiktionary (doozan/spanish_data)', 'Wiktionary contributors; doozan', 'CC BY-SA 4.0'],
+  ['TUBELEX', '© 2022–2024 Adam Nohejl et al.', 'BSD-3-Clause'],
+  ['FrequencyWords 2018', 'Hermit Dave', 'CC BY-SA 4.0'],
+  ['UD Spanish GSD', 'Miguel Ballesteros, Héctor Martínez Alonso, Ryan McDonald et al.', 'CC BY-SA 4.0'],
+  ['Tatoeba', 'Tatoeba contributors', 'CC BY 2.0 FR'],
+  ['Hunspell es_ES', 'Santiago Bosio and contributors', 'GPL-3+, LGPL-3+, MPL-1.1+'],
+  ['Apertium spa-cat', 'Universitat d’Alacant and contributors', 'GPL-2+'],
+  ['OpenCC', 'Carbo Kuo and contributors', 'Apache-2.0'],
+  ['SVOX Pico', 'SVOX AG', 'Apache-2.0'],
+  ['Fluent Emoji', 'Microsoft Corporation', 'MIT'],
+  ['Lucide', 'Lucide contributors', 'ISC'],
+  ['Bricolage Grotesque', 'The Bricolage Grotesque Project Authors', 'OFL-1.1'],
+  ['Noto Sans', 'The Noto Project Authors', 'OFL-1.1'],
+];

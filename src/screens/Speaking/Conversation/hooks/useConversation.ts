@@ -1,0 +1,136 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { pick } from 'es-toolkit';
+import { useState } from 'react';
+import { useRuntime } from '../../../../context/RuntimeContext';
+import { getDocument } from '../../../../database/content/documents';
+import {
+  findAiSession,
+  listAiSessions,
+  saveAiSession,
+  type AiSession,
+  type ConversationResult,
+} from '../../../../database/user/aiSessions';
+import { getLocalValue } from '../../../../database/user/localValues';
+import type { OralCard } from '../../../../domain/speaking/oralTasks';
+import { createLessonCompletedEvent, type NewStudyEvent } from '../../../../domain/study/events';
+import { useAiRequest } from '../../../../hooks/ai/useAiRequest';
+import { useSnapshotQuery } from '../../../../hooks/data/useLocalQueries';
+import { useStoredState } from '../../../../hooks/data/useLocalValue';
+import type { RootStackParamList } from '../../../../navigation/types';
+import { createAiRatingEvent, createCorrectionEvents } from '../../../../services/study/aiResults';
+
+type ConversationParameters = RootStackParamList['Conversation'];
+
+export interface InitialConversation {
+  card: OralCard;
+  session: AiSession<'conversation'>;
+  attemptId: string | undefined;
+  /** False if another task of the same mock exam has already been charged. */
+  openingCostsUse: boolean;
+  draft: string;
+  notes: string;
+}
+
+export interface Conversation extends Omit<ConversationResult, 'card'>, Omit<InitialConversation, 'session'> {
+  isAwaitingTurn: boolean;
+  isAwaitingReport: boolean;
+  turnError: Error | null;
+  setDraft: (draft: string) => void;
+  setNotes: (notes: string) => void;
+  /** Null asks for the examiner's opening turn. */
+  sendTurn: (learnerText: string | null) => void;
+  requestReport: () => void;
+}
+
+export function useInitialConversationQuery({
+  conversationId,
+  cardId,
+  mode,
+  attemptId,
+}: ConversationParameters): UseQueryResult<InitialConversation> {
+  const { clock } = useRuntime().services;
+  return useSnapshotQuery([conversationId], async ({ content, userDatabase }) => {
+    const card = await getDocument(content, 'oral_card', cardId);
+    const result = {
+      card: pick(card, ['id', 'level', 'taskNumber', 'titleEs', 'titleZh']),
+      mode,
+      exchanges: [],
+      report: null,
+    };
+    const storedSession = await findAiSession(userDatabase, 'conversation', conversationId);
+    return {
+      card,
+      attemptId,
+      session: storedSession ?? {
+        id: conversationId,
+        kind: 'conversation',
+        subjectId: attemptId ?? cardId,
+        createdAt: clock.getTime(),
+        result,
+      },
+      openingCostsUse:
+        attemptId === undefined || (await listAiSessions(userDatabase, 'conversation', attemptId)).length === 0,
+      draft: (await getLocalValue(userDatabase, `unsentTurn:${conversationId}`)) ?? '',
+      notes: (await getLocalValue(userDatabase, `notes:${attemptId ?? 'practice'}:${cardId}`)) ?? '',
+    };
+  });
+}
+
+export function useConversation(initial: InitialConversation): Conversation {
+  const { card, session, attemptId, openingCostsUse } = initial;
+  const { userDatabase, studyLog } = useRuntime();
+  const [result, setResult] = useState(session.result);
+  const [draft, setDraft] = useStoredState(`unsentTurn:${session.id}`, initial.draft);
+  const [notes, setNotes] = useStoredState(`notes:${attemptId ?? 'practice'}:${card.id}`, initial.notes);
+
+  async function storeResult(newResult: ConversationResult, events: NewStudyEvent[]): Promise<void> {
+    await saveAiSession(userDatabase, { ...session, result: newResult });
+    await studyLog.appendEvents(events);
+    setResult(newResult);
+  }
+
+  const turnRequest = useAiRequest(
+    '/ai/conversation',
+    async (reply, { text }) => {
+      await storeResult(
+        { ...result, exchanges: [...result.exchanges, { learnerText: text, reply }] },
+        createCorrectionEvents(reply.corrections),
+      );
+      if (text !== null) setDraft('');
+    },
+    { costsUse: openingCostsUse && result.exchanges.length === 0 },
+  );
+
+  const reportRequest = useAiRequest(
+    '/ai/conversation/report',
+    report =>
+      storeResult({ ...result, report }, [
+        createLessonCompletedEvent('speaking', card),
+        ...createCorrectionEvents(report.corrections),
+        ...(attemptId === undefined ? [] : [createAiRatingEvent(attemptId, 'speaking', card.taskNumber, report)]),
+      ]),
+    { costsUse: false },
+  );
+
+  return {
+    ...result,
+    card,
+    attemptId,
+    openingCostsUse,
+    draft,
+    notes,
+    isAwaitingTurn: turnRequest.isPending,
+    isAwaitingReport: reportRequest.isPending,
+    turnError: turnRequest.error,
+    setDraft,
+    setNotes,
+    sendTurn: text =>
+      turnRequest.sendRequest({
+        conversation_id: session.id,
+        card_id: card.id,
+        exam_attempt_id: attemptId ?? null,
+        text,
+      }),
+    requestReport: () => reportRequest.sendRequest({ conversation_id: session.id }),
+  };
+}
