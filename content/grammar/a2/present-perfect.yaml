@@ -26,8 +26,8 @@ examples:
     zh: 我今天早上六點起床。
   - es: ¿Qué **habéis hecho** hoy en clase?
     zh: 你們今天上課做了什麼？
-  - es: Este año **ha llovido** muy poco.
-    zh: 今年雨下得很少。
+  - es: Este año **ha nevado** muy poco.
+    zh: 今年雪下得很少。
   - es: ¿**Has probado** alguna vez el gazpacho?
     zh: 你喝過西班牙番茄冷湯嗎？
   - es: Mis abuelos nunca **han viajado** en avión.
