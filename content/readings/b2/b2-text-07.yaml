@@ -15,6 +15,8 @@ paragraphs:
       zh: 星期三他因為打呵欠被糾正，星期四抄了別人的拉丁文翻譯，星期五歷史考不及格，而這門課他自己還教過好幾年。
   - - es: En su informe señala que ningún profesor exige demasiado por separado; el problema es que cada uno ignora lo que han mandado los demás.
       zh: 他在報告中指出，個別來看，沒有哪位老師要求過多；問題在於每位老師都不知道別人出了什麼功課。
+    - es: Añade que había olvidado lo agotador que resulta pasar seis horas sentado, escuchando y pidiendo permiso para todo.
+      zh: 他還提到，自己早已忘了連坐六個小時聽講、做什麼都得先請示，有多麼累人。
     - es: Analizadas sus conclusiones, el consejo escolar ha aprobado las siguientes medidas, que entrarán en vigor en febrero.
       zh: 校務會議研議他的結論後，通過下列措施，自二月起實施。
   - - es: "Primera: las tareas y las pruebas se anotarán en un calendario común, a fin de que ningún grupo tenga más de tres exámenes por semana."

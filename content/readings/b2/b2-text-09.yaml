@@ -17,6 +17,8 @@ paragraphs:
       zh: 可是我生日時，朋友們送了我一整期名師的課程；老師替我錄音、幫我訂目標，還要我六月上台演出。
     - es: Reconozco que he progresado, pero cuanto mejor toco, menos me apetece abrir el estuche.
       zh: 我承認自己進步了，但吹得越好，就越不想打開樂器盒。
+    - es: La semana pasada llegué a alegrarme de haber cogido la gripe, porque así me libraba de ensayar.
+      zh: 上星期我甚至慶幸自己得了流感，因為這樣就不用練習了。
     - es: ¿Sería una desagradecida si lo dejara?
       zh: 如果不上了，我會不會太不知感恩？
     - es: Marta
@@ -41,6 +43,8 @@ paragraphs:
       zh: 別謊稱自己調了班，他們可是有辦法幫你換時段的；也別礙於人情撐到六月，否則你最後會討厭起這個樂器。
     - es: Dales las gracias y cuéntales exactamente lo que me has contado a mí.
       zh: 向他們道謝，然後把你告訴我的話原原本本說給他們聽。
+    - es: Lo que querían era verte feliz, y dudo que se ofendan al saber que ya lo eras.
+      zh: 他們只是想看到你快樂；知道你本來就很快樂，我想他們不至於生氣。
     - es: En cuanto a las clases que ya están pagadas, seguro que el profesor conoce a algún chaval con talento que no pueda permitírselas.
       zh: 至於已經付了錢的課，老師一定認識某個有天分卻付不起學費的孩子。
   - - es: Después, vuelve al monte.

@@ -27,6 +27,8 @@ paragraphs:
       zh: 我向各位保證，它們確實存在。
     - es: Vivo en un estudio de treinta metros cuadrados, toda mi ropa huele a bodega y los perros del barrio me acompañan hasta la parada del autobús.
       zh: 我住在三十平方公尺的套房，所有衣服都是一股火腿熟成窖的味道，附近的狗還會一路陪我走到公車站。
+    - es: Intenté rechazar la última entrega, pero el repartidor, que ya me tutea, la había dejado en casa de una vecina antes de que yo volviera del trabajo.
+      zh: 最後那一件我本想拒收，但已經跟我熟到不用敬稱的送貨員，在我下班回家之前就把它寄放在鄰居家了。
   - - es: Mis amigos opinan que debería callarme y comprar pan.
       zh: 朋友們都認為我應該閉上嘴，去買麵包就好。
     - es: No obstante, cada pieza vale cuatrocientos euros, y no quisiera que, cuando hagan inventario, se acusara injustamente a algún trabajador del almacén.

@@ -17,6 +17,8 @@ paragraphs:
       zh: 車上沒有餐飲部，沿途停靠幾十個通常沒人上車的小站，花的時間是開車的兩倍多。
     - es: En muchos tramos no hay cobertura, por lo que algunos viajeros se han visto obligados a conversar.
       zh: 許多路段收不到訊號，因此曾有旅客不得不開口聊天。
+    - es: Tampoco podemos garantizar la puntualidad, de modo que desaconsejamos reservar vuelos u otros enlaces para el mismo día en que finaliza el viaje.
+      zh: 我們也無法保證準點，因此不建議預訂行程結束當天的班機或其他轉乘交通工具。
   - - es: El paisaje es tan verde como en el folleto, y lo es por un motivo.
       zh: 風景確實和宣傳手冊上一樣翠綠，而這是有原因的。
     - es: Traigan impermeable aunque viajen en agosto.

@@ -31,6 +31,8 @@ paragraphs:
       zh: 不要要求看傷疤，不要質疑診斷，也請別講您某位姻親出現同樣症狀之後的遭遇，結局不好的話更是別提。
     - es: Traiga, en cambio, novedades del barrio, que quien lleva días hablando de su vesícula agradece cualquier otro tema.
       zh: 倒是可以帶點街坊的新鮮事來，一個連談了好幾天自己膽囊的人，聽到任何別的話題都會很感激。
+    - es: Cuando entre el personal sanitario, salga al pasillo sin que haya que pedírselo y, una vez fuera, evite hablar en voz baja con los familiares, porque desde la cama cualquier susurro suena a mala noticia.
+      zh: 醫護人員進來時，請不待提醒就到走廊上去；出去之後也別和家屬低聲交談，因為躺在病床上聽來，任何耳語都像壞消息。
   - - es: Contraindicaciones
       zh: 禁忌
     - es: No venga si tiene tos o fiebre, aunque le parezca un simple catarro, ya que para alguien con las defensas bajas puede no serlo.

@@ -21,6 +21,8 @@ paragraphs:
       zh: 本報規定任何消息都必須向兩個獨立的來源查證，但我們終究敵不過怕被同業搶先的心理。
     - es: Habría bastado una llamada.
       zh: 其實只要打一通電話就夠了。
+    - es: Para colmo, otros tres medios copiaron nuestro texto sin citarnos, y nosotros, al verlo en sus páginas, nos quedamos tranquilos creyendo que lo confirmaban.
+      zh: 更糟的是，另外三家媒體照抄了本報的報導卻沒註明出處，而我們在他們的網站上看到之後，竟以為消息得到了證實，就此放心。
   - - es: El error no es atribuible a ningún becario ni a un fallo informático.
       zh: 這個錯誤不能歸咎於任何實習生，也不是電腦故障。
     - es: Fui yo quien autorizó la publicación, y soy yo quien pide perdón a la afectada, a su familia y a quienes ya habían encargado flores.
