@@ -30,6 +30,8 @@ paragraphs:
       zh: 因此，報名者須在 11 月 30 日前繳交兩張近照，正面、側面各一張，不得化妝或使用濾鏡。
     - es: La nariz no se tendrá en cuenta, dado que la mayoría de los originales la ha perdido.
       zh: 鼻子不列入評選，因為大部分原作的鼻子都已經不見了。
+    - es: Tampoco importa el peinado, del que se ocupará una peluquera el día de la sesión.
+      zh: 髮型也不重要，拍攝當天會有美髮師負責打理。
   - - es: Los seleccionados posarán con su ropa de diario para la fotógrafa Gema Pulido, y cada imagen se expondrá junto a una copia de la escultura correspondiente.
       zh: 入選者將穿著平日的衣服，由攝影師荷瑪．普利多拍攝，每張照片都會和對應雕像的複製品並列展出。
     - es: Se les pedirá, además, que respondan por escrito a una sola pregunta.

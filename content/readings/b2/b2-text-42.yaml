@@ -11,6 +11,8 @@ paragraphs:
       zh: 工廠的同事幫他搬家、介紹牙醫給他，還借了他一件大衣。
     - es: Sin embargo, en cuanto llegaba el viernes, todos le deseaban un buen fin de semana y desaparecían, porque habían quedado con la cuadrilla.
       zh: 然而，星期五一到，大家祝他週末愉快之後就不見人影，因為他們都和自己那群死黨約好了。
+    - es: «En mi tierra te llaman hermano a los cinco minutos; aquí eran todos tan correctos que llegué a pensar que los había ofendido», recuerda.
+      zh: 他回憶道：「在我的家鄉，認識五分鐘就稱兄道弟；這裡每個人都那麼客氣，我一度還以為自己得罪了他們。」
   - - es: En Navarra, como en el País Vasco, la cuadrilla es un grupo de amigos que suele formarse en la adolescencia y durar más que muchos matrimonios.
       zh: 在納瓦拉和巴斯克地區，所謂的 cuadrilla 是一群通常在青少年時期結成的朋友，維持得比許多婚姻還久。
     - es: Sus miembros cenan juntos, ponen dinero en un bote común y no necesitan caerse bien todo el tiempo.

@@ -29,6 +29,8 @@ paragraphs:
       zh: 直到我在倉庫裡找到一個箱子，上面是你的筆跡，寫著「停電時用」，我才明白過來，可惜為時已晚。
     - es: Ni siquiera habías puesto «por si».
       zh: 你甚至連「萬一」兩個字都沒寫。
+    - es: Dentro había seis linternas, el teléfono de un electricista de guardia y una bolsa de caramelos para los niños que se asustaran, de lo que deduzco que, además de gruñón, eres bastante más tierno de lo que te conviene que se sepa.
+      zh: 箱子裡有六支手電筒、值班電工的電話，還有一包準備給受驚的孩子吃的糖果；由此可見，你除了愛發牢騷，心腸也軟得很，只是不想讓人知道。
   - - es: Te pido perdón y te pido que vuelvas.
       zh: 我請你原諒，也請你回來。
     - es: No prometo volverme prudente, porque a mi edad nadie cambia tanto, y sigo pensando que, si de ti dependiera, no habría fiestas, sino simulacros de incendio.

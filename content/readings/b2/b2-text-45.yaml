@@ -27,6 +27,8 @@ paragraphs:
       zh: 那天晚上我下定決心，不能再這樣過下一個聖誕節。
     - es: A partir de hoy, el producto lleva el nombre de su autora, que pasa además a ser socia del negocio.
       zh: 從今天起，這項產品改以創作者的名字命名，她也正式成為本店的合夥人。
+    - es: Esto último no fue idea mía, sino suya, pues opina que los homenajes están muy bien, pero no pagan el alquiler.
+      zh: 合夥不是我的主意，而是她提的，因為她認為表揚固然很好，卻不能拿來付房租。
   - - es: Cambia la etiqueta, pero no el contenido.
       zh: 換的是標籤，內容不變。
     - es: El relleno seguirá llevando ternera, cerdo y pollo, asados a fuego lento y picados a cuchillo, como cuando se aprovechaban las sobras de la comida de Navidad.
