@@ -1,5 +1,6 @@
 from fastapi import APIRouter
 from fastapi.concurrency import run_in_threadpool
+from sqlalchemy.exc import OperationalError
 
 from apto.auth import accounts, codes, sessions
 from apto.auth.dependencies import CurrentCaller
@@ -9,7 +10,7 @@ from apto.auth.tokens import decode_token
 from apto.clock import get_current_time
 from apto.errors import ApiError, ErrorCode
 from apto.job_queue import SEND_SIGN_IN_CODE_JOB
-from apto.resources import AppResources, ClientAddress
+from apto.resources import AppResources, ClientAddress, Resources
 
 RESEND_AFTER_SECONDS = 60
 RESEND_LIMIT = f"1/{RESEND_AFTER_SECONDS} seconds"
@@ -17,6 +18,23 @@ MAILS_PER_EMAIL_LIMIT = "5/hour"
 GUESSES_PER_EMAIL_LIMIT = "20/day"
 
 router = APIRouter(tags=["auth"])
+
+
+async def issue_code(resources: Resources, body: CodeRequest, email_hash: str) -> None:
+    code = codes.generate_code()
+    await resources.database.run_transaction(
+        codes.store_code,
+        email_hash=email_hash,
+        keyed_code=compute_keyed_hash(resources.settings.secret_key, "code", code),
+        now=get_current_time(),
+    )
+    await run_in_threadpool(
+        resources.job_queue.send_task,
+        SEND_SIGN_IN_CODE_JOB,
+        args=(body.email, code, body.ui_language),
+        argsrepr="(redacted)",
+        expires=codes.CODE_LIFETIME.total_seconds(),
+    )
 
 
 @router.post("/auth/code")
@@ -29,20 +47,12 @@ async def send_code(body: CodeRequest, resources: AppResources, client_address: 
     await rate_limiter.record_hit(MAILS_PER_EMAIL_LIMIT, "mails_per_email", email_hash)
     await rate_limiter.record_hit(settings.code_mails_total_limit, "mails_total")
 
-    code = codes.generate_code()
-    await resources.database.run_transaction(
-        codes.store_code,
-        email_hash=email_hash,
-        keyed_code=compute_keyed_hash(settings.secret_key, "code", code),
-        now=get_current_time(),
-    )
-    await run_in_threadpool(
-        resources.job_queue.send_task,
-        SEND_SIGN_IN_CODE_JOB,
-        args=(body.email, code, body.ui_language),
-        argsrepr="(redacted)",
-        expires=codes.CODE_LIFETIME.total_seconds(),
-    )
+    try:
+        await issue_code(resources, body, email_hash)
+    except OperationalError:
+        # No mail was sent, so the learner need not wait before asking again.
+        await rate_limiter.reset_hits(RESEND_LIMIT, "resends", email_hash)
+        raise
     return CodeResponse(resend_after_seconds=RESEND_AFTER_SECONDS)
 
 

@@ -15,6 +15,8 @@ class ModelBehaviour(BaseModel):
     outcome: Literal["reply", "unavailable", "invalid", "truncated"] = "reply"
     delay_seconds: float = 0
     reply_overrides: dict[str, Any] = {}
+    # A request whose data does not contain this text gets the default behaviour.
+    trigger_text: str = ""
 
 
 class StandInModel:
@@ -24,11 +26,12 @@ class StandInModel:
 
     async def complete_chat(self, body: dict[str, Any]) -> dict[str, Any]:
         self.requests.append(body)
-        behaviour = self.behaviour
+        data_json = body["messages"][-1]["content"]
+        behaviour = self.behaviour if self.behaviour.trigger_text in data_json else ModelBehaviour()
         await asyncio.sleep(behaviour.delay_seconds)
         if behaviour.outcome == "unavailable":
             raise HTTPException(503, "the stand-in model is set to fail")
-        reply = build_reply(body["response_format"]["json_schema"]["name"], json.loads(body["messages"][-1]["content"]))
+        reply = build_reply(body["response_format"]["json_schema"]["name"], json.loads(data_json))
         content = "{}" if behaviour.outcome == "invalid" else json.dumps(reply | behaviour.reply_overrides)
         finish_reason = "length" if behaviour.outcome == "truncated" else "stop"
         return {"choices": [{"message": {"role": "assistant", "content": content}, "finish_reason": finish_reason}]}
