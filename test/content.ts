@@ -30,3 +30,5 @@ export async function readDocument<TTable extends DocumentTable>(table: TTable, 
 export async function findEntry(word: string) {
   return (await findSpanishMatches(await getContent('en'), word))[0]!.entry;
 }
+
+export const EXAM_IDS = ['a1', 'a2', 'b1', 'b2'].flatMap(level => [1, 2, 3].map(number => `${level}-exam-${number}`));

@@ -26,8 +26,7 @@ export function stripMarkup(markup: string): string {
 
 /** Returns the sentence of text that contains the range, with the range marked as its target form. */
 export function markSentence(text: string, startIndex: number, endIndex: number): string {
-  // A full stop after a capitalized word of up to four letters is read as an abbreviation: Sr., Dra., Avda.
-  const sentenceBoundary = /(?<=[.?!…]»?)(?<!\b\p{Lu}\p{L}{0,3}\.) (?=[\p{Lu}¿¡«—])|\n/u;
+  const sentenceBoundary = /(?<=[.?!…]»?)(?<!\b(?:Sra?|Sres|Srta|Dra?|D|Dña|Avda|Tel)\.) (?=[\p{Lu}¿¡«—])|\n/u;
   const before =
     text
       .slice(0, startIndex + 1)
