@@ -2,8 +2,8 @@ id: b1-text-29
 level: B1
 type: other
 topic: leisure
-titleEs: Dos años en un coro sin cantar una nota
-titleZh: 參加合唱團兩年，一個音也沒唱
+titleEs: Llevo dos años moviendo los labios
+titleZh: 我在合唱團對嘴了兩年
 paragraphs:
   - - es: Foro Tiempo Libre en Valladolid
       zh: 瓦亞多利德休閒論壇

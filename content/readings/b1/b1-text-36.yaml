@@ -2,78 +2,82 @@ id: b1-text-36
 level: B1
 type: article
 topic: science
-titleEs: Cien calzoncillos bajo las viñas
-titleZh: 葡萄園底下的一百件內褲
+titleEs: Seiscientos errores y un acierto
+titleZh: 六百個錯誤，一個準確的答案
 paragraphs:
-  - - es: Cuando la bióloga Eva Sáenz pidió cien calzoncillos blancos en una tienda de Logroño, tuvo que explicar que eran para un experimento.
-      zh: 生物學家艾娃．薩恩斯在洛格羅尼奧的一家店裡說要買一百件白色男用內褲時，不得不解釋那是做實驗用的。
-    - es: Cuando añadió que pensaba enterrarlos, la dependienta dejó de hacer preguntas.
-      zh: 等她補上一句打算把它們埋進土裡，店員就不再多問了。
-  - - es: Eva estudia la salud del suelo, un tema que normalmente no interesa a casi nadie.
-      zh: 艾娃研究的是土壤健康，這個主題平常幾乎沒有人感興趣。
-    - es: En una cucharada de tierra sana viven millones de hongos y bacterias, que transforman las hojas muertas en alimento para las plantas.
-      zh: 一湯匙健康的土壤裡住著數以百萬計的真菌和細菌，能把枯葉變成植物的養分。
-    - es: Como el algodón es un material vegetal, también se lo comen.
-      zh: 棉花是植物性的材料，所以也會被它們吃掉。
-    - es: Por eso, si al cabo de dos meses la prenda sale llena de agujeros, el agricultor puede estar contento.
-      zh: 因此，如果兩個月後挖出來的內褲滿是破洞，農夫就可以高興了。
-    - es: La goma, en cambio, no desaparece, y eso permite encontrar los restos.
-      zh: 鬆緊帶則不會消失，這樣才找得到殘骸。
-  - - es: En abril, cincuenta agricultores riojanos enterraron dos cada uno en sus viñas, todos el mismo día y a la misma profundidad.
-      zh: 四月，五十位拉里奧哈的農夫各在自己的葡萄園埋下兩件，日期和深度全都相同。
-    - es: En junio los sacaron y los colgaron en una cuerda para compararlos.
-      zh: 六月，他們把內褲挖出來，掛在一條繩子上互相比較。
-    - es: De los que habían estado en terrenos con hierba y flores no quedaba casi nada.
-      zh: 埋在長著野草野花的田裡的，幾乎什麼都不剩。
-    - es: Los de Óscar Ruiz, que presumía de tener la viña más limpia de la zona, estaban casi nuevos.
-      zh: 奧斯卡．魯伊斯向來自誇葡萄園是這一帶最乾淨的，他的那兩件卻幾乎跟新的一樣。
-    - es: «Se podían lavar y usar; nunca he pasado tanta vergüenza», confiesa.
-      zh: 他坦承：「洗一洗都還能穿，我從來沒這麼丟臉過。」
-  - - es: La investigadora reconoce que el método, que ya se ha usado en otros países, no es tan exacto como un análisis de laboratorio, porque la lluvia y la temperatura también influyen.
-      zh: 這位研究員承認，這個其他國家也用過的方法不如實驗室分析精確，因為雨量和氣溫也會影響結果。
-    - es: Sin embargo, tiene una gran ventaja.
-      zh: 然而，它有一大優點。
-    - es: «Estuve diez años enseñando gráficos y nadie cambió nada; ahora ven su ropa interior al lado de la del vecino y me piden consejo», explica.
-      zh: 她解釋：「我拿圖表給他們看了十年，沒有人做任何改變；現在他們一看到自己的內褲掛在鄰居的旁邊，就來請教我了。」
-  - - es: Óscar ya ha dejado crecer la hierba entre sus viñas y quiere repetir la prueba el año que viene.
-      zh: 奧斯卡已經讓葡萄樹之間的野草長起來，明年還想再測一次。
-    - es: Su sueño es no encontrar más que la goma.
-      zh: 他的夢想是挖出來只剩一條鬆緊帶。
-explanation: 這篇科普報導介紹一個簡單的土壤實驗：把純棉內褲埋進土裡，爛得越徹底，表示土裡的微生物越活躍。人物是虛構的，但這個方法確實在瑞士等國使用過。洛格羅尼奧是葡萄酒產區拉里奧哈的首府。先讀懂第二段的原理，才能明白 Óscar 為什麼覺得丟臉。
+  - - es: En la barra de su bar de Logroño, Óscar Ruiz tiene un enorme bote de cristal lleno de corchos.
+      zh: 奧斯卡．魯伊斯在洛格羅尼奧開酒吧，吧台上擺著一個裝滿軟木塞的大玻璃罐。
+    - es: Todos los años, durante las fiestas de San Mateo, invita a cenar al cliente que calcula mejor cuántos hay.
+      zh: 每年聖馬太節期間，誰猜的數量最接近，他就請誰吃晚餐。
+    - es: Hace dos años iba a tirar las papeletas del concurso cuando Eva Sáenz, profesora de Estadística, le pidió permiso para llevárselas.
+      zh: 兩年前，他正要把比賽的答案紙丟掉，統計學老師艾娃．薩恩斯卻問他能不能讓她帶走。
+  - - es: Eva quería repetir un estudio famoso.
+      zh: 艾娃想重做一項著名的研究。
+    - es: A principios del siglo pasado, un científico inglés analizó las respuestas de casi ochocientas personas que habían intentado adivinar el peso de un buey en una feria.
+      zh: 上個世紀初，一位英國科學家分析了將近八百人在市集上猜一頭牛有多重的答案。
+    - es: Muchas estaban lejos de la realidad, pero la media era casi exacta.
+      zh: 許多答案和實際差得很遠，平均值卻幾乎分毫不差。
+  - - es: En el bar ocurrió lo mismo.
+      zh: 酒吧裡也出現了同樣的結果。
+    - es: Había mil doscientos treinta corchos y ninguno de los seiscientos participantes acertó; el ganador se equivocó en veinte.
+      zh: 罐子裡有一千兩百三十個軟木塞，六百位參加者沒有一個猜中，連冠軍都差了二十個。
+    - es: La media de todos, en cambio, falló solo por seis.
+      zh: 然而，所有人的平均值只差了六個。
+    - es: «No es magia», explica la profesora.
+      zh: 這位老師解釋：「這不是魔術。」
+    - es: «Unos se pasan y otros se quedan cortos, así que unos errores corrigen a los otros».
+      zh: 「有人猜得太多，有人猜得太少，誤差就互相抵銷了。」
+  - - es: Al año siguiente, Eva propuso un pequeño cambio.
+      zh: 隔年，艾娃提議做一個小小的改變。
+    - es: En vez de usar papeletas secretas, los clientes escribieron sus números en una pizarra, a la vista de todos.
+      zh: 客人不再用保密的答案紙，而是把數字寫在大家都看得到的黑板上。
+    - es: Óscar estaba seguro de que, con más información, el resultado iba a mejorar.
+      zh: 奧斯卡很肯定，資訊變多了，結果一定會更準。
+    - es: Sin embargo, el primero en participar fue un señor con corbata que escribió «tres mil» sin dudar, y casi nadie se atrevió a alejarse de esa cifra.
+      zh: 不料，第一個參加的是位打領帶的先生，他毫不猶豫地寫下「三千」，之後幾乎沒有人敢偏離這個數字。
+    - es: Aquella vez la media fue el doble de la cantidad real.
+      zh: 那一次，平均值是實際數量的兩倍。
+  - - es: «Un grupo puede ser muy inteligente, pero es necesario que cada uno piense por sí mismo», resume Eva.
+      zh: 艾娃總結：「群體可以非常聰明，但每個人都必須獨立思考。」
+    - es: Desde entonces, en las reuniones de su departamento todos apuntan su opinión antes de que hable la directora.
+      zh: 從那以後，她系上開會時，大家都會在系主任發言之前先寫下自己的意見。
+    - es: La cena de aquel año, por cierto, la ganó una señora que se había dejado las gafas en casa y no pudo leer la pizarra.
+      zh: 順帶一提，那一年贏得晚餐的，是一位把眼鏡忘在家裡、看不清黑板的太太。
+explanation: 這篇科普報導用酒吧的猜數量比賽說明「群眾的智慧」。酒吧的故事是虛構的，猜牛重量的研究則確有其事，出自英國學者高爾頓。聖馬太節是洛格羅尼奧九月的葡萄收成節。讀實驗報導時，要比較兩次實驗改變了什麼條件，結果又有什麼不同。
 learningPoints:
-  - "**suelo** 除了「地板」也指「土壤」；**enterrar**（埋）是從 **tierra** 衍生出來的動詞。"
-  - 為了避免重複，文章用 **prenda**（衣物）和 **ropa interior**（內衣褲）代稱 **calzoncillos**（男用內褲）。
-  - "**presumir de** 是「炫耀、以……自豪」；**pasar vergüenza** 是「覺得丟臉」。"
-  - "**dejar de hacer** 是「不再做」，**dejar crecer** 是「讓它生長」，差一個 de 意思就不同。"
+  - "**la media** 是「平均值」；**cifra** 是「數字」，**cantidad** 是「數量」。"
+  - "**acertar** 是「猜中」，名詞是 **acierto**；相反的是 **fallar** 和 **equivocarse**。"
+  - 估計得太多叫 **pasarse**，估計得太少叫 **quedarse corto**。
+  - "**en vez de** 是「不……而改為……」；**por cierto** 是「對了、順帶一提」，不是「當然」。"
 grammarNotes:
-  - grammarId: article-noun-ellipsis
-    note: 「**Los de** Óscar Ruiz」省略了 calzoncillos，「**la del** vecino」省略了 ropa interior；從冠詞的性、數可以判斷省略的是哪個名詞。
-  - grammarId: past-progressive
-    note: 「**Estuve** diez años **enseñando** gráficos」：estuve 加現在分詞，表示在一段已經結束的期間裡持續做某事。
-  - grammarId: superlative-relative
-    note: 「**la** viña **más** limpia **de** la zona」：最高級的比較範圍用 de 引出。
+  - grammarId: imperfect-intention-courtesy
+    note: 「**iba a** tirar las papeletas del concurso cuando…」：iba a 加原形動詞，表示正打算做，卻被另一件事打斷。
+  - grammarId: subjunctive-evaluation
+    note: 「es necesario que cada uno **piense** por sí mismo」：es necesario que 表示必要的條件，後面接虛擬式。
+  - grammarId: pluperfect
+    note: 「una señora que **se había dejado** las gafas en casa」：忘了帶眼鏡發生在得獎之前，用過去完成式。
 questions:
   - id: b1-text-36-q1
-    prompt: ¿Qué significa que una prenda salga muy rota?
-    answer: Que en esa tierra hay mucha vida.
+    prompt: ¿Qué comprobó Eva con las papeletas del primer año?
+    answer: Que el grupo calculó mejor que cualquier cliente.
     distractors:
-      - Que las plantas tienen una enfermedad.
-      - Que el algodón era de mala calidad.
-    evidence: si al cabo de dos meses la prenda sale llena de agujeros, el agricultor puede estar contento
-    explanation: 破洞是真菌和細菌吃出來的，表示土壤健康、生物活躍；這是好消息而不是植物生病，文中也沒提到棉布的品質。
+      - Que casi todos habían dicho un número muy bajo.
+      - Que seis personas habían dado la respuesta exacta.
+    evidence: La media de todos, en cambio, falló solo por seis.
+    explanation: 平均值只差六個，比差了二十個的冠軍還準；大家有的猜多、有的猜少，並非普遍偏低，而且沒有任何人猜中。
   - id: b1-text-36-q2
-    prompt: Según Eva, ¿qué es lo mejor de este método?
-    answer: Que convence a los agricultores.
+    prompt: ¿Por qué fue peor el resultado del segundo año?
+    answer: Porque una respuesta influyó en las demás.
     distractors:
-      - Que ofrece datos muy precisos.
-      - Que funciona igual con cualquier tiempo.
-    evidence: ahora ven su ropa interior al lado de la del vecino y me piden consejo
-    explanation: 圖表十年都打動不了農夫，這個方法卻讓他們主動求教；她承認它不如實驗室分析精確，也會受雨量和氣溫影響。
+      - Porque participaron muchos menos clientes.
+      - Porque en el bote había el doble de corchos.
+    evidence: casi nadie se atrevió a alejarse de esa cifra
+    explanation: 大家都跟著第一位先生寫的數字猜；文中沒說參加的人變少，「兩倍」指的是平均值和實際數量的差距，不是軟木塞變多了。
   - id: b1-text-36-q3
-    prompt: ¿Qué ha hecho Óscar después del experimento?
-    answer: Ha cambiado su forma de cuidar el campo.
+    prompt: ¿Qué hacen ahora los compañeros de Eva en las reuniones?
+    answer: Escriben sus ideas sin conocer las de su jefa.
     distractors:
-      - Ha encargado un análisis a un laboratorio.
-      - Ha limpiado todavía más su terreno.
-    evidence: Óscar ya ha dejado crecer la hierba entre sus viñas
-    explanation: 他原本把草除得乾乾淨淨，現在反而讓草長起來，所以不是清得更乾淨；他想再做一次同樣的測試，文中沒說他找實驗室化驗。
+      - Escuchan primero lo que piensa la directora.
+      - Apuntan en una pizarra los errores de cada uno.
+    evidence: todos apuntan su opinión antes de que hable la directora
+    explanation: 為了不受主管影響，他們先寫下自己的想法，系主任之後才發言；寫下的是意見，不是各人犯的錯。

@@ -2,86 +2,88 @@ id: b1-text-37
 level: B1
 type: other
 topic: arts
-titleEs: La noche en que pasé dos páginas a la vez
-titleZh: 我一次翻了兩頁的那一晚
+titleEs: Un cuadro mío entre dos lámparas viejas
+titleZh: 我的畫夾在兩盞舊燈之間
 paragraphs:
-  - - es: Oviedo, viernes catorce de noviembre
-      zh: 十一月十四日星期五，奧維耶多
-  - - es: Son casi las doce y no puedo dormir, así que voy a escribirlo todo.
-      zh: 快十二點了，我還是睡不著，乾脆把事情全寫下來。
-    - es: Ayer mi profesora del conservatorio me preguntó si quería pasarle las páginas a Antonio Valdés en su concierto de despedida.
-      zh: 昨天音樂院的老師問我，願不願意在安東尼奧．巴爾德斯的告別音樂會上幫他翻譜。
-    - es: ¡Antonio Valdés, el pianista de los discos de mi padre!
-      zh: 安東尼奧．巴爾德斯耶，就是爸爸那些唱片裡的鋼琴家！
-  - - es: El trabajo parece sencillo.
-      zh: 這份工作看起來很簡單。
-    - es: Te vistes de negro, te sientas a la izquierda del artista y, cuando él mueve la cabeza, te levantas y pasas la hoja.
-      zh: 穿上一身黑，坐在演奏家的左邊，他一點頭，就站起來翻頁。
-    - es: Si lo haces bien, nadie se acuerda de ti.
-      zh: 做得好的話，沒有人會記得你。
-    - es: Aun así, esta tarde me temblaban las manos al salir al escenario.
-      zh: 即使如此，今天傍晚上台時，我的手還是抖個不停。
-  - - es: La primera parte ha ido perfectamente.
-      zh: 上半場非常順利。
-    - es: Pero en la segunda tocaba una obra de Albéniz tan bonita que, por un momento, he dejado de leer y me he puesto a escuchar.
-      zh: 可是下半場他彈的一首阿爾貝尼士的曲子實在太美，有那麼一會兒，我忘了看譜，聽得入了神。
-    - es: Al ver su señal, me he levantado de un salto y he pasado dos páginas a la vez.
-      zh: 一看到他的暗號，我整個人彈了起來，一次翻了兩頁。
-    - es: He intentado volver atrás y la partitura entera ha terminado debajo del piano.
-      zh: 我想翻回去，結果整本樂譜掉到了鋼琴底下。
-    - es: ¡Qué segundos tan largos!
-      zh: 那幾秒鐘多漫長啊！
-    - es: Él ha cerrado los ojos y ha seguido tocando hasta el final, sin un solo error, mientras yo recogía papeles de rodillas.
-      zh: 他閉上眼睛，一路彈到最後，一個音也沒錯，而我則跪在地上撿譜。
-  - - es: Después he ido a su camerino a pedirle perdón, convencida de que iba a gritarme.
-      zh: 結束後我到休息室向他道歉，認定他一定會對我大吼。
-    - es: Me ha contado que hace veinte años se quedó en blanco en mitad de un concierto y que, desde entonces, no se había atrevido a tocar de memoria.
-      zh: 他告訴我，二十年前他在一場音樂會中途腦袋一片空白，從那以後就再也不敢背譜演奏。
-    - es: «Pensaba que iba a retirarme sin saber si todavía era capaz», me ha dicho.
-      zh: 他對我說：「我本來以為到退休都不會知道，自己究竟還辦不辦得到。」
-    - es: Tenía los ojos rojos, pero sonreía como un niño.
-      zh: 他的眼眶紅紅的，卻笑得像個孩子。
-  - - es: Ahora tengo la partitura aquí, encima de la cama, con la marca de mi zapato en la página doce.
-      zh: 現在那本樂譜就在我床上，第十二頁還有我的鞋印。
-    - es: "En la primera ha escrito: «Para Natalia, la peor ayudante de mi carrera, con todo mi agradecimiento»."
-      zh: 他在第一頁寫著：「送給娜塔莉亞，我演奏生涯中最糟糕的助手，致上我由衷的感謝。」
-    - es: Ojalá mi profesora lo vea igual el lunes.
-      zh: 但願星期一老師也會這麼想。
-explanation: 音樂院學生 Natalia 在日記裡記下當晚替鋼琴家翻譜出的大錯，以及意想不到的結果。阿爾貝尼士是以鋼琴曲聞名的西班牙作曲家。因為寫的是當天的事，主要事件用現在完成式，昨天和二十年前的事才用簡單過去式，這是西班牙很典型的用法。
+  - - es: Oviedo, domingo dieciséis de noviembre
+      zh: 十一月十六日星期日，奧維耶多
+  - - es: Esta mañana estaba paseando por el rastro cuando he visto, entre dos lámparas viejas, un paisaje que me sonaba mucho.
+      zh: 今天早上逛跳蚤市場時，我在兩盞舊燈之間看到一幅很眼熟的風景畫。
+    - es: Me he acercado y allí estaba mi firma.
+      zh: 走近一看，上面竟然有我的簽名。
+    - es: Era la playa que pinté hace quince años para la boda de mi primo Antonio, el último cuadro que terminé antes de entrar en el banco.
+      zh: 那是十五年前我為表哥安東尼奧的婚禮畫的海灘，也是我進銀行工作以前完成的最後一幅畫。
+    - es: ¡Cuántas veces me ha dicho que lo tiene colgado en el dormitorio!
+      zh: 他跟我說過多少次，那幅畫就掛在他的臥室裡！
+  - - es: Sin decir quién era, le he preguntado el precio al vendedor.
+      zh: 我沒有表明身分，向攤販問了價錢。
+    - es: Me ha contestado que costaba cuarenta euros con marco y cinco sin él.
+      zh: 他回答，連框四十歐元，不要框的話五歐元。
+    - es: Luego me ha explicado que la autora era una pintora francesa que había muerto muy joven.
+      zh: 接著他還告訴我，作者是一位英年早逝的法國女畫家。
+    - es: No sé cuál de las dos noticias me ha dolido más.
+      zh: 我不知道這兩個消息，哪一個比較傷人。
+  - - es: Iba a comprarlo para esconderlo en el trastero, pero en ese momento se ha parado a mi lado un señor mayor.
+      zh: 我本來要把它買下來藏進儲藏室，但就在那時，一位老先生在我身旁停下了腳步。
+    - es: Ha estado mirándolo un buen rato.
+      zh: 他盯著畫看了好一會兒。
+    - es: Yo, muerta de vergüenza, le he comentado que las rocas parecían patatas y que el cielo tenía demasiado gris.
+      zh: 我羞得要命，就跟他說，那些岩石畫得像馬鈴薯，天空也用了太多灰色。
+    - es: «Usted no entiende de pintura, señora», me ha respondido, bastante ofendido.
+      zh: 他很不高興地回我：「這位太太，妳不懂畫。」
+    - es: «Yo nací delante de esa playa y todos la pintan azul; esta es la primera vez que la veo como es».
+      zh: 「我就出生在那片海灘前面，每個人都把它畫成藍色的；這是我第一次看到有人畫出它真正的樣子。」
+    - es: Ha pagado los cuarenta euros y le ha dicho al vendedor que podía quedarse con el marco.
+      zh: 他付了四十歐元，還跟攤販說，畫框可以自己留著。
+  - - es: He vuelto a casa andando bajo la lluvia, con una sonrisa de tonta.
+      zh: 我淋著雨走路回家，一路傻笑。
+    - es: Nunca me habían llamado ignorante de una manera tan bonita.
+      zh: 從來沒有人用這麼動聽的方式說我無知。
+    - es: Después de comer he buscado mi caja de pinturas.
+      zh: 吃過午飯，我把顏料箱找了出來。
+    - es: Los tubos están secos, pero los pinceles todavía sirven, así que mañana, cuando salga del trabajo, iré a comprar colores, sobre todo gris.
+      zh: 顏料都乾了，不過畫筆還能用，所以明天一下班，我就要去買顏料，尤其是灰色的。
+  - - es: A Antonio no pienso decirle nada.
+      zh: 至於安東尼奧，我什麼都不打算跟他說。
+    - es: En marzo cumple cincuenta años y ya sé qué voy a regalarle.
+      zh: 他三月就滿五十歲了，我已經想好要送他什麼。
+    - es: Medirá dos metros.
+      zh: 會有兩公尺那麼大。
+explanation: 一位多年不再作畫的銀行職員在日記裡寫道，她在跳蚤市場發現了自己送給表哥的畫，心情從難堪轉為欣喜。因為記的是當天的事，主要事件用現在完成式，十五年前的事才用簡單過去式，這是西班牙很典型的用法。結尾沒有明說的禮物，當然是另一幅畫。
 learningPoints:
-  - 表演用語：**escenario**（舞台）、**camerino**（後台休息室）、**partitura**（樂譜）、**obra**（作品）。
-  - "**quedarse en blanco** 是「腦袋一片空白」，考試或上台忘詞時都能用。"
-  - "**de memoria** 是「憑記憶、背下來」；**atreverse a** 加原形動詞是「敢做某事」。"
-  - "**a la vez** 是「同時、一次」；**de rodillas** 是「跪著」。"
+  - 繪畫用語：**cuadro**（畫作）、**paisaje**（風景畫）、**marco**（畫框）、**pincel**（畫筆）、**firma**（簽名）。
+  - "**rastro** 在西班牙指賣二手貨的露天市集，多半在星期日上午擺攤。"
+  - "**me suena** 表示「我覺得眼熟或耳熟」，句型和 gustar 相同。"
+  - "**entender de** 加某個領域是「懂、內行」；**no pienso** 加原形動詞是「我才不打算……」。"
 grammarNotes:
-  - grammarId: periphrases-seguir-dejar
-    note: 「**he dejado de** leer」是停止原本的動作；「**ha seguido tocando**」是繼續做下去，seguir 後面接現在分詞。
+  - grammarId: past-progressive
+    note: 「**estaba paseando** por el rastro」是事情發生時正在進行的背景；「**Ha estado mirándolo** un buen rato」是今天持續了一陣子、已經結束的動作。
+  - grammarId: reported-statements
+    note: 「me ha explicado que la autora **era** una pintora francesa que **había muerto** muy joven」：轉述別人說過的話，原話的 es 變成 era，murió 變成 había muerto。
   - grammarId: exclamatives-como-cuanto
-    note: 「¡**Qué** segundos **tan** largos!」：感嘆句裡同時有名詞和形容詞時，形容詞前面加 tan。
-  - grammarId: subjunctive-independent-wishes
-    note: 「**Ojalá** mi profesora lo **vea** igual」：ojalá 表示「但願」，後面一定用虛擬式。
+    note: 「¡**Cuántas** veces me ha dicho…!」：cuánto 用來感嘆數量之多，要和後面的名詞性、數一致。
 questions:
   - id: b1-text-37-q1
-    prompt: Según Natalia, ¿cómo es una persona que pasa bien las páginas?
-    answer: No llama la atención del público.
+    prompt: ¿Qué ha descubierto hoy la autora del diario?
+    answer: Que un familiar no le decía la verdad.
     distractors:
-      - Está de pie durante todo el concierto.
-      - Avisa al pianista con la cabeza.
-    evidence: Si lo haces bien, nadie se acuerda de ti.
-    explanation: 翻譜翻得好，就沒有人會注意到你；翻譜的人平常坐著，只在翻頁時起身，而點頭示意的是鋼琴家。
+      - Que una pintora francesa copió su obra.
+      - Que alguien ha borrado su firma del cuadro.
+    evidence: ¡Cuántas veces me ha dicho que lo tiene colgado en el dormitorio!
+    explanation: 表哥一直說畫掛在臥室，畫卻出現在跳蚤市場；法國畫家是攤販編出來的，她的簽名也還在畫上。
   - id: b1-text-37-q2
-    prompt: ¿Por qué se ha equivocado Natalia?
-    answer: Porque se ha distraído con la música.
+    prompt: ¿Por qué ha comprado el cuadro el señor mayor?
+    answer: Porque refleja bien un lugar que conoce.
     distractors:
-      - Porque el pianista ha olvidado la señal.
-      - Porque las hojas estaban desordenadas.
-    evidence: he dejado de leer y me he puesto a escuchar
-    explanation: 曲子太美，她聽到忘了看譜，才會手忙腳亂；鋼琴家有給暗號，樂譜也是她出錯之後才散落的。
+      - Porque el marco le ha parecido valioso.
+      - Porque ella le ha hablado bien de la obra.
+    evidence: esta es la primera vez que la veo como es
+    explanation: 這幅畫畫出了他家鄉海灘真正的樣子；畫框他根本不要，而作者當時只批評了這幅畫，並沒有說好話。
   - id: b1-text-37-q3
-    prompt: ¿Por qué le da las gracias el pianista?
-    answer: Porque ha superado un antiguo miedo.
+    prompt: ¿Qué ha decidido hacer la autora?
+    answer: Recuperar una antigua afición.
     distractors:
-      - Porque ha decidido continuar su carrera.
-      - Porque ha recuperado una partitura perdida.
-    evidence: desde entonces, no se había atrevido a tocar de memoria
-    explanation: 他二十年不敢背譜演奏，這場意外讓他發現自己還做得到；日記沒說他打消退休的念頭，樂譜也只是掉到地上，最後還送給了 Natalia。
+      - Dejar su empleo en el banco.
+      - Pedirle explicaciones a su primo.
+    evidence: mañana, cuando salga del trabajo, iré a comprar colores
+    explanation: 她找出畫具，還要去買顏料，準備重新作畫；她明天照常上班，也不打算向表哥提這件事。
