@@ -382,7 +382,7 @@ listening:
         explanation: Paco 在市場有 **una tienda**（一家店），賣番茄和柳橙，也就是賣吃的。這些蔬果是店裡的商品，不是他種的植物。
       - id: a1-exam-2-l3-2
         script:
-          - { speaker: Antonio, voice: male, text: "Alba tiene veinte años y estudia segundo de Medicina. Tiene muchos exámenes. Un día quiere trabajar en un hospital." }
+          - { speaker: Antonio, voice: male, text: "Alba tiene veinte años y estudia segundo de Medicina. Tiene muchos exámenes. En el futuro quiere trabajar en un hospital." }
         prompt: Alba…
         answerKey: universidad
         evidence: estudia segundo de Medicina

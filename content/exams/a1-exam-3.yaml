@@ -257,7 +257,7 @@ listening:
         script:
           - { speaker: Hombre, voice: male, text: "Esta noche cenamos en casa de Ana. ¿Llevamos una botella de vino?" }
           - { speaker: Mujer, voice: female, text: "No, ella solo bebe agua. ¿Y una tarta?" }
-          - { speaker: Hombre, voice: male, text: "Su marido ya hace el postre. Mejor unas flores." }
+          - { speaker: Hombre, voice: male, text: "Su marido va a hacer el postre. Mejor unas flores." }
           - { speaker: Mujer, voice: female, text: "Vale, las compro yo." }
         prompt: ¿Qué van a llevar a casa de Ana?
         answer: { text: unas flores, pictures: [bouquet] }
@@ -285,7 +285,7 @@ listening:
           - { speaker: Abuela, voice: female, text: "No, gracias. Ahora leo las noticias en el móvil." }
           - { speaker: Hombre, voice: male, text: "¡Qué moderna! ¿Y no las ves en la televisión?" }
           - { speaker: Abuela, voice: female, text: "No, en la televisión solo veo películas." }
-        prompt: ¿Qué usa la abuela para saber las noticias?
+        prompt: ¿Qué usa la abuela para leer o ver las noticias?
         answer: { text: el móvil, pictures: [mobile-phone] }
         distractors:
           - { text: el periódico, pictures: [newspaper] }

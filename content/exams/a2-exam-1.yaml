@@ -16,7 +16,7 @@ reading:
 
           Bueno, te escribo porque a finales de julio son las fiestas de la ciudad y hay conciertos todas las noches. Tú tienes vacaciones en esas fechas, ¿no? ¿Por qué no vienes? Mi piso es muy pequeño y el hotel ya está completo, pero mi prima Lucía vive en el centro y tiene una habitación libre para ti. Ya he hablado con ella y está encantada.
 
-          Si te decides, no necesitas el coche, porque esos días es imposible aparcar. El autobús es barato, pero tarda casi seis horas. Yo creo que lo mejor es el tren. Eso sí, compra pronto el billete, que en verano se acaban enseguida.
+          Si te decides, deja el coche en casa, porque esos días es imposible aparcar. El autobús es barato, pero tarda casi seis horas. Yo creo que lo mejor es el tren. Eso sí, compra pronto los billetes, que en verano se acaban enseguida.
 
           Llámame este fin de semana y lo organizamos todo.
 
@@ -113,7 +113,10 @@ reading:
       - id: a2-exam-1-r2-7
         passage:
           title: Hostal La Muralla (Ávila)
-          text: Estimados clientes, les recordamos que el día de salida deben dejar la habitación antes de las doce. Si quieren seguir visitando la ciudad, guardamos sus maletas gratis en recepción hasta las ocho de la tarde. El desayuno no está incluido en el precio y se sirve de siete a diez en la cafetería. También tenemos garaje, por nueve euros al día.
+          text: |-
+            Estimados clientes:
+
+            Les recordamos que el día de salida deben dejar la habitación antes de las doce. Si quieren seguir visitando la ciudad, guardamos sus maletas gratis en recepción hasta las ocho de la tarde. El desayuno no está incluido en el precio y se sirve de siete a diez en la cafetería. También tenemos garaje, por nueve euros al día.
         prompt: En este hostal no hay que pagar por…
         answer: dejar el equipaje unas horas.
         distractors: [desayunar antes de las diez., aparcar el coche en el garaje.]
@@ -179,7 +182,7 @@ reading:
         text: |-
           Carmen Aldecoa nació en 1958 en un pequeño pueblo de Soria, donde sus padres tenían la única panadería. De niña pasaba las tardes en la tienda y, como no había otros niños para jugar, dibujaba a los clientes en el papel del pan. Su maestra vio aquellos dibujos y le regaló su primera caja de pinturas. Carmen todavía la guarda.
 
-          A los dieciocho años se fue a Madrid, a casa de una tía. Quería estudiar Bellas Artes, pero sus padres pensaban que los artistas no ganaban dinero y ella, para no discutir con ellos, estudió Enfermería. Cuando terminó, encontró trabajo en un gran hospital de la capital, y allí estuvo veinte años. «Me gustaba cuidar a los enfermos, pero llegaba a casa tan cansada que en todo ese tiempo no pinté nada. Solo iba algunos domingos al Museo del Prado», recuerda.
+          A los dieciocho años se fue a Madrid, a casa de una tía. Quería estudiar Bellas Artes, pero sus padres pensaban que los artistas no ganaban dinero y ella, para no discutir con ellos, estudió Enfermería. Cuando terminó, encontró trabajo en un gran hospital de la capital, y allí estuvo veinte años. «Me gustaba cuidar a los enfermos, pero llegaba a casa tan cansada que durante muchos años no pinté nada. Solo iba algunos domingos al Museo del Prado», recuerda.
 
           Su vida cambió en el invierno de 1999. Durante unas vacaciones en los Pirineos se rompió una pierna esquiando y tuvo que pasar tres meses sin salir de casa. Se aburría mucho, así que empezó a pintar lo que veía desde la ventana del salón: el mercado del barrio, con sus frutas, sus pescados y sus vendedores. Un vecino, que tenía un restaurante, puso diez de aquellos cuadros en las paredes del comedor. En dos semanas, los clientes los compraron todos. Un año después, Carmen dejó el hospital.
 

@@ -77,7 +77,10 @@ reading:
       - id: a2-exam-2-r2-3
         passage:
           title: Colegio Las Salinas
-          text: Queridas familias, el viernes 12 los alumnos de quinto van a visitar el Parque Nacional de Doñana. Salimos a las nueve y volvemos a las seis. El colegio paga el autobús y da a cada niño un bocadillo y una botella de agua. Los alumnos solo necesitan una gorra y zapatos cómodos. Para participar, deben traer esta hoja firmada por su padre o su madre antes del miércoles.
+          text: |-
+            Queridas familias:
+
+            El viernes 12 los alumnos de quinto van a visitar el Parque Nacional de Doñana. Salimos a las nueve y volvemos a las seis. El colegio paga el autobús y da a cada niño un bocadillo y una botella de agua. Los alumnos solo necesitan una gorra y zapatos cómodos. Para participar, deben traer esta hoja firmada por su padre o su madre antes del miércoles.
         prompt: Para ir a la excursión, los niños necesitan…
         answer: el permiso de su familia.
         distractors: [dinero para el transporte., comida hecha en casa.]
@@ -122,7 +125,10 @@ reading:
       - id: a2-exam-2-r2-8
         passage:
           title: Muebles El Drago
-          text: Estimada clienta, el sofá que compró el día 3 ya ha llegado a nuestra tienda de Santa Cruz de Tenerife. Podemos llevarlo a su casa el jueves por la mañana o el viernes por la tarde. Por favor, conteste a este mensaje y díganos qué prefiere. El transporte ya está pagado. Si lo desea, por veinte euros nos llevamos también su sofá viejo.
+          text: |-
+            Estimada clienta:
+
+            El sofá que compró el día 3 ya ha llegado a nuestra tienda de Santa Cruz de Tenerife. Podemos llevarlo a su casa el jueves por la mañana o el viernes por la tarde. Por favor, conteste a este mensaje y díganos qué prefiere. El transporte ya está pagado. Si lo desea, por veinte euros nos llevamos también su sofá viejo.
         prompt: La clienta tiene que…
         answer: elegir cuándo recibe su compra.
         distractors: [recoger el mueble en la tienda., pagar el envío del sofá nuevo.]
@@ -132,11 +138,11 @@ reading:
     instructions: Va a leer los textos de tres personas que hablan del deporte que practican. Elija la persona que corresponde a cada pregunta.
     passages:
       - title: Yaiza
-        text: Vivo en Las Palmas de Gran Canaria, enfrente de la playa, y hago surf desde los siete años. Nunca he ido a una escuela; me enseñó mi madre, que todavía entra en el agua conmigo algunos domingos. Aquí no hace frío en invierno, así que practico todos los días del año, normalmente a primera hora, antes de ir a la universidad. La gente cree que es un deporte caro, pero yo uso una tabla de segunda mano y no necesito casi nada más. Mis amigos dicen que soy muy buena y que tengo que ir a algún campeonato, pero a mí eso nunca me ha interesado. Solo quiero disfrutar del mar.
+        text: Vivo en Las Palmas de Gran Canaria, enfrente de la playa, y hago surf desde los siete años. Nunca he hecho un curso; me enseñó mi madre, que todavía entra en el agua conmigo algunos domingos. Aquí no hace frío en invierno, así que practico todos los días del año, normalmente a primera hora, antes de ir a la universidad. La gente cree que es un deporte caro, pero yo uso una tabla de segunda mano y no necesito casi nada más. Mis amigos dicen que soy muy buena y que tengo que ir a algún campeonato, pero a mí eso nunca me ha interesado. Solo quiero disfrutar del mar.
       - title: Rafael
         text: De joven no hacía nada de ejercicio. Empecé a correr a los cuarenta años, cuando mi empresa me mandó a Sevilla. No conocía a nadie en la ciudad y quería hacer amigos, por eso me apunté a un club de mi barrio. Allí una entrenadora me enseñó a respirar y a correr mejor. Salimos tres veces por semana por la orilla del río, siempre de noche, porque hace menos calor. Solo pago cinco euros al mes. En febrero corrí mi primer maratón. Llegué de los últimos, pero mis hijos me esperaban al final y fue un día precioso. Ahora ellos también quieren correr conmigo.
       - title: Marga
-        text: Hace seis años, cuando cumplí los treinta, vendí el coche y empecé a ir al trabajo en bicicleta. Me gustó tanto que ahora paso los fines de semana en las carreteras de montaña de Mallorca, mi isla. De lunes a viernes ya no la uso, porque trabajo en casa. Prefiero salir sola, porque así decido yo el camino. Lo malo es el precio. Entre la bicicleta nueva, el casco y la ropa, este año ya he pagado más de tres mil euros. Pero estoy feliz, porque en mayo participé en una carrera y llegué la primera. Mi padre tiene la copa en su salón.
+        text: Hace seis años, cuando cumplí los treinta, vendí el coche y empecé a ir al trabajo en bicicleta. Me gustó tanto que ahora paso los fines de semana en las carreteras de montaña de Mallorca, mi isla. De lunes a viernes ya no cojo la bicicleta, porque trabajo en casa. Prefiero salir sola, porque así decido yo el camino. Lo malo es el precio. Entre la bicicleta nueva, el casco y la ropa, este año ya he pagado más de tres mil euros. Pero estoy feliz, porque en mayo participé en una carrera y llegué la primera. Mi padre tiene la copa en su salón.
     pool:
       - { key: yaiza, text: Yaiza }
       - { key: rafael, text: Rafael }
@@ -150,7 +156,7 @@ reading:
       - id: a2-exam-2-r3-2
         prompt: ¿Quién aprendió con una persona de su familia?
         answerKey: yaiza
-        evidence: Nunca he ido a una escuela; me enseñó mi madre
+        evidence: Nunca he hecho un curso; me enseñó mi madre
         explanation: Yaiza 說 **me enseñó mi madre**（是媽媽教我的）。教 Rafael 的是社團教練；Marga 的爸爸只是把獎盃擺在客廳。
       - id: a2-exam-2-r3-3
         prompt: ¿Quién quería conocer gente con el deporte?
@@ -185,7 +191,7 @@ reading:
 
           Una de aquellas familias fue la de Javier Ortega, que antes vivía en un piso de cincuenta metros en Málaga. «El primer invierno fue duro», cuenta. «La casa era cómoda y la gente nos ayudaba en todo, pero para ir al médico o al banco teníamos que conducir cuarenta minutos, y eso no nos gustaba nada. Ahora ya nos parece normal y no queremos volver a la ciudad». Javier es informático y trabaja desde casa, y su mujer ha abierto una pequeña empresa que organiza paseos a caballo.
 
-          Hoy la escuela tiene veintiséis alumnos y tres maestros. Los niños estudian las mismas asignaturas que en otros colegios, pero los viernes no entran en el aula. Ese día van al bosque o al huerto con los abuelos del pueblo, que les enseñan los nombres de los pájaros y a plantar tomates. Las verduras que recogen se sirven después en el comedor escolar.
+          Hoy la escuela tiene veintiséis alumnos y tres maestros. Los niños estudian las mismas asignaturas que en otros colegios, pero los viernes no entran en el aula. Ese día van al bosque o al huerto con los abuelos del pueblo, que les enseñan a reconocer los pájaros y a plantar tomates. Las verduras que recogen se sirven después en el comedor escolar.
 
           El pueblo también ha cambiado: ahora tiene una farmacia, un equipo de fútbol infantil y otra vez un bar. Pero todavía queda un problema. A los doce años, los chicos pasan al instituto, que está a treinta kilómetros, y tienen que levantarse a las seis y media para coger el autobús. Por eso, los vecinos ya han empezado a pedir una carretera mejor.
     items:
@@ -372,7 +378,7 @@ listening:
       - { speaker: Macarena, voice: female, text: "Seguro que apruebas. Yo estudié francés en el instituto, pero ya no me acuerdo de nada. ¿Y esa bolsa? ¿Vienes de compras?" }
       - { speaker: Sergio, voice: male, text: "No, voy ahora a la tienda. Me regalaron esta chaqueta por mi cumpleaños, pero me queda pequeña y quiero pedir una talla más. ¿Me acompañas y luego tomamos un café?" }
       - { speaker: Macarena, voice: female, text: "Hoy no puedo, lo siento. Mi perro está solo desde las ocho y tengo que sacarlo a pasear. ¿Por qué no vienes el domingo a comer y ves la casa?" }
-      - { speaker: Sergio, voice: male, text: "¡Estupendo! Así lo conozco. Me encantan los animales, pero mi hermano no quiere ninguno en casa." }
+      - { speaker: Sergio, voice: male, text: "¡Estupendo! Así conozco a tu perro. Me encantan los animales, pero mi hermano no quiere ninguno en casa." }
     pool:
       - { key: sergio, text: Sergio }
       - { key: macarena, text: Macarena }

@@ -14,7 +14,7 @@ reading:
 
           Como sabes, el 14 de junio los abuelos celebran sus sesenta años de casados. Me alegro mucho de saber que venís los tres. Ellos creen que ese día solo van a comer con mis padres, así que, si los llamas, recuerda que no puedes decirles nada.
 
-          Primero pensamos en un restaurante de la playa, aquí en Valencia. El menú estaba bien de precio y tenían el día libre, pero en el comedor solo pueden sentarse treinta personas y nosotros somos cuarenta y dos. Mi hermano propuso un hotel del centro, pero al final vamos a hacer la fiesta en el jardín del tío Vicente, que además va a preparar su famosa paella.
+          Primero pensamos en un restaurante de la playa, aquí en Valencia. El menú estaba bien de precio y la fecha estaba libre, pero en el comedor solo pueden sentarse treinta personas y nosotros somos cuarenta y dos. Mi hermano propuso un hotel del centro, pero al final vamos a hacer la fiesta en el jardín del tío Vicente, que además va a preparar su famosa paella.
 
           También hemos decidido el regalo. Mi madre quería comprarles una televisión, pero la suya todavía funciona muy bien. Como se conocieron en Teruel y no han vuelto nunca, les hemos reservado un fin de semana allí. Son quince euros por persona; me los puedes dar el día de la fiesta.
 
@@ -59,7 +59,10 @@ reading:
       - id: a2-exam-3-r2-1
         passage:
           title: Mensajería La Gaviota
-          text: Estimado cliente, hoy a las once hemos ido a su casa para entregarle un paquete, pero no había nadie. A partir de mañana puede recogerlo en nuestra oficina de Alicante, con su pasaporte o su carné de identidad. También puede venir otra persona si trae un permiso firmado por usted. Guardamos los paquetes diez días; después, los devolvemos a la tienda.
+          text: |-
+            Estimado cliente:
+
+            Hoy a las once hemos ido a su casa para entregarle un paquete, pero no había nadie. A partir de mañana puede recogerlo en nuestra oficina de Alicante, con su pasaporte o su carné de identidad. También puede venir otra persona si trae un permiso firmado por usted. Guardamos los paquetes diez días; después, los devolvemos a la tienda.
         prompt: Según el aviso, el paquete…
         answer: lo puede recoger un amigo del cliente.
         distractors: [va a llegar mañana a casa del cliente., está en la tienda desde hace diez días.]
@@ -78,11 +81,11 @@ reading:
         passage:
           title: Aviso a nuestros clientes
           text: Desde el 1 de abril, esta oficina del banco abre solo los martes y los jueves, de nueve a dos. Los demás días pueden ir a nuestra oficina central de Huesca o llamarnos por teléfono. El cajero automático de la plaza funciona, como siempre, las veinticuatro horas. Si tiene más de setenta años y no puede venir, un empleado lo visita en su casa.
-        prompt: A partir de abril, los lunes los clientes pueden…
+        prompt: A partir de abril, los lunes todos los clientes pueden…
         answer: sacar dinero en la plaza.
-        distractors: [ir a esta oficina hasta las dos., visitar a un empleado en su casa.]
+        distractors: [ir a esta oficina hasta las dos., recibir a un empleado en casa.]
         evidence: El cajero automático de la plaza funciona, como siempre, las veinticuatro horas.
-        explanation: 廣場的 **cajero automático**（提款機）全天都能用，週一也可以領錢。這家分行只有週二、週四營業；到府服務是行員去年長客戶的家，不是客戶去行員的家。
+        explanation: 廣場的 **cajero automático**（提款機）全天都能用，週一也可以領錢。這家分行只有週二、週四營業；行員到府服務只限超過七十歲、無法親自前來的客戶，不是人人都有。
       - id: a2-exam-3-r2-4
         passage:
           title: Concurso «Mi mejor amigo»
@@ -181,7 +184,7 @@ reading:
 
           Estudió Física en Barcelona y, a los veintiséis años, se fue a Chile para trabajar en un observatorio, en medio del desierto. Allí conoció a Valeria, su mujer, y nacieron sus dos hijas. Tenía un buen sueldo y le encantaba su trabajo, pero en 2008 su madre se puso enferma y él decidió volver para estar cerca de ella. Ya en Zaragoza, después de varios meses sin empleo, empezó a dar clases en un instituto.
 
-          Llegó a la radio sin buscarlo. Una mañana de 2011, una amiga periodista lo llamó muy nerviosa: el invitado de su programa estaba en un atasco y necesitaba a otra persona en media hora. Tomás, que vivía al lado, fue corriendo y habló diez minutos sobre la Luna. Lo explicó todo con palabras tan sencillas que muchos oyentes llamaron para felicitarlo. Tres meses después ya tenía su propio programa.
+          Llegó a la radio sin buscarlo. Una mañana de 2011, una amiga periodista lo llamó muy nerviosa: el invitado de su programa estaba en un atasco y ella necesitaba a otra persona en media hora. Tomás, que vivía al lado, fue corriendo y habló diez minutos sobre la Luna. Lo explicó todo con palabras tan sencillas que muchos oyentes llamaron para felicitarlo. Tres meses después ya tenía su propio programa.
 
           La idea de «¿Y eso por qué?» no ha cambiado desde el primer día. No hay entrevistas con famosos ni concursos. Los niños mandan mensajes con sus dudas, por ejemplo, por qué el mar es salado o si los peces duermen, y Tomás les responde. «Cuando no sé algo, lo digo, y la semana siguiente traigo la respuesta», explica. Lo curioso es que la mayoría de las personas que lo escuchan son adultos.
 
@@ -205,7 +208,7 @@ reading:
         prompt: Habló en la radio por primera vez porque…
         answer: otra persona no podía llegar a tiempo.
         distractors: [muchos oyentes lo pidieron por teléfono., quería encontrar trabajo de periodista.]
-        evidence: el invitado de su programa estaba en un atasco y necesitaba a otra persona en media hora
+        evidence: el invitado de su programa estaba en un atasco y ella necesitaba a otra persona en media hora
         explanation: 原定的來賓 **estaba en un atasco**（塞在車陣裡），他才臨時去代打。聽眾是節目之後才打電話來稱讚他；sin buscarlo 表示他並沒有打算進電台。
       - id: a2-exam-3-r4-4
         prompt: En su programa, Tomás…

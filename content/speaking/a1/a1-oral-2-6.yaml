@@ -28,4 +28,4 @@ modelAnswer: >-
   Es pequeña, tranquila y muy bonita. Hay parques, mercados y muchos hoteles.
   En verano hace mucho calor y en invierno no hace mucho frío.
   No hay metro: la gente va en moto, en coche o en autobús.
-  Mi lugar favorito es el mercado de noche, porque la comida es muy buena.
+  Mi lugar favorito es el mercado nocturno, porque la comida es muy buena.

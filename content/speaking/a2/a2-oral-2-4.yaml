@@ -1,7 +1,7 @@
 id: a2-oral-2-4
 level: A2
 taskNumber: 2
-titleEs: En el centro de salud
+titleEs: En la consulta
 titleZh: 描述圖片：在診間裡
 instructions:
   es: Mire la imagen y descríbala durante dos o tres minutos. Hable del lugar, de las personas y de cómo se sienten. Las preguntas pueden ayudarle.
