@@ -70,8 +70,8 @@ exercises:
   - id: article-inalienable-possession-5
     type: cloze
     prompt: Mi padre se pone ___ gafas para leer.
-    hint: 冠詞
-    translation: 我爸爸看書時會戴上他的眼鏡。
+    hint: 定冠詞
+    translation: 我爸爸看書時會戴上眼鏡。
     answers: [las]
     explanation: 從 se pone 就看得出是他自己的眼鏡，用定冠詞即可；gafas 是陰性複數，所以是 **las**。
   - id: article-inalienable-possession-6

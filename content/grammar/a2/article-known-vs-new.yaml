@@ -74,9 +74,9 @@ exercises:
     explanation: 對方還不知道是什麼主意，這是新資訊；idea 是陰性單數，所以用 **una**。
   - id: article-known-vs-new-6
     type: cloze
-    prompt: Vivo en el sexto piso y hoy ___ ascensor no funciona.
+    prompt: Vivo en el último piso y hoy ___ ascensor no funciona.
     hint: 定冠詞或不定冠詞
-    translation: 我住六樓，今天電梯偏偏故障了。
+    translation: 我住頂樓，今天電梯偏偏故障了。
     answers: [el]
     explanation: 雖然是第一次提到，對方從情境就知道是那棟大樓的電梯，所以用 **el**。
   - id: article-known-vs-new-7

@@ -5,11 +5,11 @@ category: pronouns
 titleZh: 雙受格代名詞：me lo、se lo
 titleEs: "Dos pronombres juntos: me lo, se lo"
 patterns:
-  - "**me / te / nos / os** + **lo / la / los / las** + 變位動詞"
-  - "**se** + **lo / la / los / las** + 變位動詞 + a 某人（可省略）"
+  - "**me / te / nos / os** + **lo / la / los / las** + 變化後的動詞"
+  - "**se** + **lo / la / los / las** + 變化後的動詞 + a 某人（可省略）"
 points:
   - 兩個受詞都用代名詞時，順序固定是「先人後物」，也就是間接受格在前、直接受格在後：¿El libro? **Te lo** doy mañana。中文只說「明天給你」，西班牙文卻不能省略 lo。
-  - 兩個代名詞分開寫，一起放在變位動詞前面，中間不能插入別的字；no 放在它們前面：No **me lo** dice。
+  - 兩個代名詞分開寫，一起放在變化後的動詞前面，中間不能插入別的字；no 放在它們前面：No **me lo** dice。
   - le、les 遇到 lo、la、los、las 時，一律改成 **se**：Le doy la llave → **Se la** doy。這個 se 沒有「自己」的意思，也沒有複數形。
   - 第二個代名詞的性數只看被代替的東西，和接收的人無關。se 可以指他、她、您、他們或各位，需要說清楚時就加上「a + 人」：¿El coche? **Se lo** dejo **a mis hijas**。
 table:
@@ -56,10 +56,10 @@ exercises:
   - id: combined-object-pronouns-3
     type: choice
     prompt: Este paraguas es de Marta. Mañana ___ devuelvo.
-    translation: 這把傘是瑪塔的，我明天還給她。
+    translation: 這把傘是瑪爾塔的，我明天還給她。
     answer: se lo
     distractors: [le lo, se la]
-    explanation: este paraguas 是陽性單數，用 lo 代替，不會因為瑪塔是女生就用 la；le 在 lo 前面必須改成 se，所以是 **se lo**。
+    explanation: este paraguas 是陽性單數，用 lo 代替，不會因為瑪爾塔是女生就用 la；le 在 lo 前面必須改成 se，所以是 **se lo**。
   - id: combined-object-pronouns-4
     type: choice
     prompt: 把 Les explico la lección a los alumnos 的兩個受詞都換成代名詞，哪一句正確？

@@ -5,11 +5,11 @@ category: pronouns
 titleZh: 直接受格代名詞
 titleEs: Pronombres de complemento directo
 patterns:
-  - (no) + **lo / la / los / las** + 變位動詞
-  - (no) + **me / te / nos / os** + 變位動詞
+  - (no) + **lo / la / los / las** + 變化後的動詞
+  - (no) + **me / te / nos / os** + 變化後的動詞
 points:
   - 已經提過的特定人或事物再當直接受詞時，中文常直接省略（「鑰匙呢？我找不到」），西班牙文卻要用代名詞代替：¿Y las llaves? No **las** encuentro。
-  - 代名詞緊接在變位動詞前面，和中文的語序相反：**Te** quiero（我愛你）。否定句的 no 放在代名詞前面：No **os** oigo。
+  - 代名詞緊接在變化後的動詞前面，和中文的語序相反：**Te** quiero（我愛你）。否定句的 no 放在代名詞前面：No **os** oigo。
   - 第三人稱的 **lo**、**la**、**los**、**las** 可以指人，也可以指事物，性數和被代替的名詞一致；陰陽性混合時用 los。usted、ustedes 也用這一組：Señora, **la** llamo mañana。
   - "**lo** 還可以代替一件事或一整句話：¿Dónde vive Ana? No **lo** sé。"
   - 在西班牙，指一位男性時也常用 **le** 代替 lo，這是被接受的用法：¿Juan? No **le** conozco。指事物時則不能用 le。
@@ -57,7 +57,7 @@ exercises:
     prompt: 朋友問你需不需要那本字典（el diccionario），「我不需要」該怎麼說？
     answer: No lo necesito.
     distractors: [Lo no necesito., No necesito lo.]
-    explanation: 語序是 no + **lo** + 變位動詞。no 不能插在代名詞和動詞中間，代名詞也不能放在 necesito 後面。
+    explanation: 語序是 no + **lo** + 變化後的動詞。no 不能插在代名詞和動詞中間，代名詞也不能放在 necesito 後面。
   - id: direct-object-pronouns-4
     type: choice
     prompt: ¿El móvil y la cartera? Siempre ___ llevo en el bolso.
@@ -91,4 +91,4 @@ exercises:
     translation: 你為什麼不邀請她們？
     answers:
       - ¿Por qué no las invitas?
-    explanation: 疑問詞 por qué 放在句首，接著是 no + **las** + 變位動詞。
+    explanation: 疑問詞 por qué 放在句首，接著是 no + **las** + 變化後的動詞。

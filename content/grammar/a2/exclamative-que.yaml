@@ -70,8 +70,8 @@ exercises:
     prompt: ¡___ hambre tengo! ¿Comemos algo?
     hint: 好……啊
     translation: 我好餓啊！我們吃點東西吧？
-    answers: [Qué, Cuánta]
-    explanation: 用 **qué** 加名詞 hambre 表達強烈的感覺，別忘了重音符號；這裡也可以說 cuánta。
+    answers: [Qué, Cuánta, Menuda, Vaya]
+    explanation: 用 **qué** 加名詞 hambre 表達強烈的感覺，別忘了重音符號；這裡也可以說 cuánta，口語還會說 menuda 或 vaya。
   - id: exclamative-que-6
     type: cloze
     prompt: ¿Solo diez euros por estos pantalones? ¡Qué ___ son!

@@ -93,4 +93,5 @@ exercises:
     answers:
       - Soy enfermera desde hace cuatro años.
       - Desde hace cuatro años soy enfermera.
+      - Soy, desde hace cuatro años, enfermera.
     explanation: 現在仍然是護理師，所以用現在式 soy；**desde hace** 要放在時間長度 cuatro años 前面。

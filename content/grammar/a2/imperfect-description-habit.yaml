@@ -78,7 +78,7 @@ exercises:
     type: cloze
     prompt: ¿Vosotros ___ al baloncesto en el colegio?
     hint: jugar，未完成過去式
-    translation: 你們以前在學校會打籃球嗎？
+    translation: 你們以前在學校打籃球嗎？
     answers: [jugabais]
     explanation: -ar 動詞的 vosotros 字尾是 -abais，字根不變，也不加重音符號：**jugabais**。
   - id: imperfect-description-habit-7

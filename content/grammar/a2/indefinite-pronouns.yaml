@@ -91,4 +91,4 @@ exercises:
     translation: 我們什麼都不想買。
     answers:
       - No queremos comprar nada.
-    explanation: no 放在變位動詞 queremos 前面，受詞 **nada** 放在 comprar 後面。
+    explanation: no 放在變化後的動詞 queremos 前面，受詞 **nada** 放在 comprar 後面。

@@ -5,11 +5,11 @@ category: pronouns
 titleZh: 間接受格代名詞與重複用法
 titleEs: Pronombres de complemento indirecto y su duplicación
 patterns:
-  - "**me / te / le / nos / os / les** + 變位動詞 + 直接受詞"
-  - "**le / les** + 變位動詞 + 直接受詞 + **a** 某人"
-  - "**a** 某人 + **le / les** + 變位動詞 + 直接受詞"
+  - "**me / te / le / nos / os / les** + 變化後的動詞 + 直接受詞"
+  - "**le / les** + 變化後的動詞 + 直接受詞 + **a** 某人"
+  - "**a** 某人 + **le / les** + 變化後的動詞 + 直接受詞"
 points:
-  - 間接受詞是接收東西或訊息的人，相當於中文的「給誰、對誰、向誰」，常搭配 dar、decir、escribir、regalar、preguntar、pedir。代名詞放在變位動詞前面：**Te** doy mi número。
+  - 間接受詞是接收東西或訊息的人，相當於中文的「給誰、對誰、向誰」，常搭配 dar、decir、escribir、regalar、preguntar、pedir。代名詞放在變化後的動詞前面：**Te** doy mi número。
   - me、te、nos、os 和直接受格相同，只有第三人稱改用 **le**、**les**，而且不分陰陽性。比較：**La** veo（我看見她）、**Le** doy un libro（我給她一本書）。
   - 即使已經用「a + 人」說出對象，通常還是會加上代名詞，這就是重複用法：**Le** escribo **a Marta**。用 le 還是 les 要看接收的人有幾位，和主詞或東西的數量無關。
   - 「a + 名詞」在動詞後面時，代名詞往往可以省略；移到動詞前面時就要保留：**A Marta le** escribo mucho。用 a él、a ella 說明或強調對象時，也要保留代名詞：**Le** escribo **a ella**。

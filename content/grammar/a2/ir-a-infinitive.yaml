@@ -77,14 +77,14 @@ exercises:
   - id: ir-a-infinitive-6
     type: cloze
     prompt: Y vosotros, ¿dónde ___ a pasar las vacaciones?
-    hint: ir
+    hint: ir，現在式
     translation: 那你們呢？打算在哪裡度假？
     answers: [vais]
     explanation: 主詞是 vosotros，ir 的現在式是 **vais**。
   - id: ir-a-infinitive-7
     type: cloze
     prompt: El año que viene mi novia y yo ___ estudiar en Salamanca.
-    hint: ir 和需要的介系詞
+    hint: ir 的現在式和需要的介系詞
     translation: 明年我和女朋友要在薩拉曼卡念書。
     answers: [vamos a]
     explanation: mi novia y yo 等於 nosotros，所以用 **vamos a** 加原形動詞。

@@ -89,7 +89,7 @@ exercises:
     explanation: hacer 的過去分詞是不規則的 hecho，配合陰性複數的 las camas 改成 **hechas**。
   - id: past-participle-forms-8
     type: order
-    translation: 我的手機是關機的。
+    translation: 我的手機關機了。
     answers:
       - Mi móvil está apagado.
       - Está apagado mi móvil.

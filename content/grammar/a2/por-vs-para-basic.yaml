@@ -76,7 +76,7 @@ exercises:
     type: cloze
     prompt: Mi tía escribe cuentos ___ niños.
     hint: por 或 para
-    translation: 我阿姨寫給小朋友看的故事。
+    translation: 我阿姨寫故事給小朋友看。
     answers: [para]
     explanation: 小朋友是這些故事的對象，所以用 **para**。
   - id: por-vs-para-basic-7

@@ -95,4 +95,5 @@ exercises:
     translation: 我跟你的一位鄰居一起工作。
     answers:
       - Trabajo con un vecino tuyo.
+      - Con un vecino tuyo trabajo.
     explanation: 名詞前面已經有 un，所有格 **tuyo** 要放在名詞 vecino 後面。

@@ -35,7 +35,7 @@ examples:
   - es: Estoy de acuerdo **contigo**.
     zh: 我同意你的看法。
   - es: No queremos empezar la fiesta sin **vosotros**.
-    zh: 你們還沒到，我們不想先開始派對。
+    zh: 沒有你們在場，我們不想開始派對。
   - es: Entre **tú** y **yo** no hay secretos.
     zh: 你我之間沒有祕密。
 mistake:
@@ -45,8 +45,8 @@ mistake:
 exercises:
   - id: prepositional-pronouns-1
     type: choice
-    prompt: ¡Feliz cumpleaños! Este regalo es para ___.
-    translation: 生日快樂！這份禮物是給你的。
+    prompt: En la mesa hay una carta para ___.
+    translation: 桌上有一封給你的信。
     answer: ti
     distractors: [tú, te]
     explanation: 介系詞 para 後面的「你」用 **ti**。tú 是主格；te 只能跟著動詞。

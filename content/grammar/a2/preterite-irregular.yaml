@@ -79,7 +79,7 @@ exercises:
     type: cloze
     prompt: El domingo pasado ___ muy buen tiempo.
     hint: hacer，簡單過去式
-    translation: 上星期天天氣非常好。
+    translation: 上星期日的天氣非常好。
     answers: [hizo]
     explanation: 說天氣用 hacer 的第三人稱單數；字根的 `c` 在 -o 前面要改成 `z`：**hizo**。
   - id: preterite-irregular-7

@@ -10,7 +10,7 @@ patterns:
 points:
   - 現在式有字根母音變化的 -ir 動詞，在簡單過去式**只有第三人稱**（含 usted、ustedes）改變母音。pedir、servir、repetir、seguir、preferir 的 `e` 變成 `i`（**pidió**、**pidieron**）；dormir、morir 的 `o` 變成 `u`（**durmió**、**murieron**）。
   - -ar、-er 動詞在現在式的母音變化不會帶到簡單過去式。比較 piensa 與 **pensó**、vuelve 與 **volvió**。
-  - leer、creer、oír、construir 的字根以母音結尾，第三人稱的字尾要寫成 -yó、-yeron：**leyó**、**oyeron**、**construyó**。leer、creer、oír 的其他人稱都在 `í` 上加重音符號：leí、leíste、leímos、leísteis。
+  - leer、creer、oír、construir 的字根以母音結尾，第三人稱的字尾要寫成 -yó、-yeron：**leyó**、**oyeron**、**construyó**。leer、creer、oír 的其他人稱都在 `i` 上加重音符號：leí、leíste、leímos、leísteis。
   - 以 -car、-gar、-zar 結尾的動詞**只有 yo** 改變拼字，分別寫成 -qué、-gué、-cé：**busqué**、**llegué**、**empecé**。這只是配合拼字規則，子音的發音和原形動詞一樣。
 table:
   columns: [人稱, pedir, leer, buscar]

@@ -73,8 +73,8 @@ exercises:
     prompt: Quiero conocer ___ ciudades de España.
     hint: otro
     translation: 我想去看看西班牙的其他城市。
-    answers: [otras]
-    explanation: ciudades 是陰性複數，所以用 **otras**。
+    answers: [otras, las otras]
+    explanation: ciudades 是陰性複數，所以用 **otras**；加上定冠詞的 las otras 則是指其餘所有的城市。
   - id: quantifiers-todo-otro-demasiado-6
     type: cloze
     prompt: Creo que coméis ___ carne.
@@ -95,6 +95,7 @@ exercises:
     answers:
       - Todos estos libros son míos.
       - Estos libros son todos míos.
+      - Estos libros son míos todos.
       - Son míos todos estos libros.
       - Estos libros, todos son míos.
       - Son todos míos, estos libros.

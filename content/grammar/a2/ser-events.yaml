@@ -58,7 +58,7 @@ exercises:
     translation: 演唱會九點開始，門票在我的包包裡。
     answer: están
     distractors: [son, hay]
-    explanation: 演唱會是活動，門票卻是物品，位置要用 **están**；son 只能說活動的地點，hay 不能配已知的 las entradas。
+    explanation: 演唱會是活動，門票卻是物品，位置要用 **están**；說地點時，主詞是活動才用 son，hay 不能配已知的 las entradas。
   - id: ser-events-4
     type: choice
     prompt: 同事約你今晚聚餐，你想問聚餐辦在哪裡，應該怎麼說？

@@ -69,7 +69,7 @@ exercises:
     type: cloze
     prompt: No quiero café, gracias. ___ he tomado dos.
     hint: 已經
-    translation: 我不用咖啡，謝謝。我已經喝兩杯了。
+    translation: 咖啡就不用了，謝謝。我已經喝兩杯了。
     answers: [Ya]
     explanation: 事情已經發生，用 **ya** 搭配現在完成式。
   - id: ya-todavia-6
@@ -88,7 +88,7 @@ exercises:
     explanation: 中文的「不……了」表示情況改變，西班牙文用 **ya no**。
   - id: ya-todavia-8
     type: order
-    translation: 我還沒看過它。
+    translation: 那個我還沒看過。
     answers:
       - Todavía no lo he visto.
       - No lo he visto todavía.
