@@ -12,8 +12,8 @@ points:
   - 星期一到星期日是 lunes、martes、miércoles、jueves、viernes、sábado、domingo，都是陽性。「在星期幾」用定冠詞，不加 en：**el** lunes 指某個星期一，**los** lunes 是「每週一」。
   - 日期的順序和中文相反，是日、月、年，中間用 de 連接：**el** diez **de** octubre **de** dos mil veinte。星期、月份和季節的字首一般都小寫。
   - 說今天、明天是星期幾時不加冠詞，說日期時通常也不加：Hoy es martes、Mañana es dos de abril。說某件事在哪一天則要加：El examen es **el** martes。
-  - 單獨說月份、季節或年份時用 **en**：**en** mayo、**en** verano、**en** dos mil treinta。
-  - 「在早上、下午、晚上」是 **por la** mañana、**por la** tarde、**por la** noche；直接接在鐘點後面時改用 de：a las seis **de la** tarde。mañana 沒有冠詞時是「明天」，所以「明天早上」是 mañana **por la** mañana。
+  - 說「在」某個月份、季節或年份時用 **en**：**en** mayo、**en** verano、**en** dos mil treinta。
+  - 「在早上、下午、晚上」是 **por la** mañana、**por la** tarde、**por la** noche；直接接在鐘點後面時改用 de：a las seis **de la** tarde。mañana 單獨使用時是「明天」，所以「明天早上」是 mañana **por la** mañana。
 table:
   columns: [時間, 西班牙文, 中文]
   rows:
@@ -48,7 +48,7 @@ exercises:
     translation: 我們七月放假。
     answer: en
     distractors: [el, a]
-    explanation: 單獨說月份用 **en**；el 用在星期和日期前，a 用在鐘點前。
+    explanation: 「在某個月份」用 **en**；el 用在星期和日期前，a 用在鐘點前。
   - id: days-and-dates-2
     type: choice
     prompt: Esta semana voy al médico ___ miércoles.

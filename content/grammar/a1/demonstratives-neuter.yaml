@@ -31,9 +31,9 @@ examples:
   - es: ¿Hablas cuatro idiomas? ¡**Eso** es fantástico!
     zh: 你會說四種語言？那真是太棒了！
 mistake:
-  incorrect: Esto libro es interesante.
-  correct: Este libro es interesante.
-  explanation: esto 雖然以 -o 結尾，卻不是陽性，也不是 estos 的單數。修飾陽性名詞 libro 要用 **este**。
+  incorrect: Hola, Ana. Esto es mi amigo Raúl.
+  correct: Hola, Ana. Este es mi amigo Raúl.
+  explanation: 中文的「這是」可以介紹東西，也可以介紹人。esto 雖然以 -o 結尾，卻是中性而不是陽性，介紹一位男性要用 **este**。
 exercises:
   - id: demonstratives-neuter-1
     type: choice

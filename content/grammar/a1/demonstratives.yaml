@@ -30,7 +30,7 @@ examples:
   - es: ¿Cuánto cuestan **estos** pantalones?
     zh: 這件長褲多少錢？
   - es: Mamá, **esta** es mi amiga Irene.
-    zh: 媽，這位是我朋友伊蕾妮。
+    zh: 媽，這位是我朋友伊蕾內。
   - es: Nuestro autobús no es **ese**, es **aquel**.
     zh: 我們的公車不是那一輛，是更遠的那一輛。
 mistake:

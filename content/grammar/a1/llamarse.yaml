@@ -11,7 +11,7 @@ patterns:
 points:
   - "**llamarse** 是「名叫」，字面上的意思是「稱呼自己」。名字直接接在後面，不必再加「是」：**Me llamo** Sofía（我叫蘇菲亞）。"
   - 它由兩個部分組成：表示「自己」的 me、te、se、nos、os 在前，動詞在後，兩者都隨人稱變化。主詞 yo、tú 可以省略，me、te 卻不能省：Yo **me llamo** Luis 或 **Me llamo** Luis。
-  - 問名字用 cómo（怎麼），不要照中文的「叫什麼」用 qué（什麼）。對平輩說 ¿Cómo **te llamas**?，正式場合說 ¿Cómo **se llama** usted?
+  - 問名字用 cómo（怎麼），不要照中文的「叫什麼」用 qué（什麼）。非正式場合說 ¿Cómo **te llamas**?，正式場合說 ¿Cómo **se llama** usted?
   - 西班牙人的姓名是名字（nombre）在前、姓氏（apellido）在後，而且通常有兩個姓，分別來自父母。在 **Se llama** Ana Ruiz Soto 這句話裡，Ana 是名字，Ruiz 和 Soto 都是姓。
 table:
   columns: [人稱, llamarse]

@@ -92,4 +92,5 @@ exercises:
     translation: 我們住在一個很安靜的社區。
     answers:
       - Vivimos en un barrio muy tranquilo.
+      - En un barrio muy tranquilo vivimos.
     explanation: "**muy** 放在形容詞 tranquilo 前面，兩個字再一起接在名詞 barrio 後面。"

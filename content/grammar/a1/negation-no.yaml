@@ -30,7 +30,7 @@ examples:
   - es: "**No** vivimos en Madrid, vivimos en Toledo."
     zh: 我們不住馬德里，我們住托雷多。
   - es: La profesora **no** se llama María, se llama Marina.
-    zh: 老師不叫瑪麗亞，她叫瑪麗娜。
+    zh: 老師不叫瑪麗亞，她叫瑪莉娜。
   - es: Daniel **no** usa el móvil en clase.
     zh: 丹尼爾不在課堂上用手機。
 mistake:

@@ -27,7 +27,7 @@ examples:
   - es: La hermana **de** Pablo estudia chino.
     zh: 巴布羅的姊姊在學中文。
   - es: Un café **con** leche y un bocadillo **de** jamón, por favor.
-    zh: 請給我一杯咖啡牛奶和一份火腿三明治。
+    zh: 請給我一杯咖啡牛奶和一個火腿潛艇堡。
   - es: ¿Tienes el número **de** teléfono **de** la escuela?
     zh: 你有學校的電話號碼嗎？
   - es: Buscamos un hotel **con** piscina.
@@ -42,7 +42,7 @@ exercises:
   - id: noun-complements-1
     type: choice
     prompt: Esta es la mochila ___ Marta.
-    translation: 這是瑪塔的背包。
+    translation: 這是瑪爾塔的背包。
     answer: de
     distractors: [con, y]
     explanation: 表示擁有者用 **de**；con 是「附有、和……一起」，y 是「和」，都不能表示東西屬於誰。
@@ -91,4 +91,5 @@ exercises:
     translation: 我是艾蓮娜的丈夫。
     answers:
       - Soy el marido de Elena.
+      - El marido de Elena soy.
     explanation: 先說主要名詞 el marido，再用 **de** 接 Elena，順序和「艾蓮娜的丈夫」相反。

@@ -32,7 +32,7 @@ examples:
   - es: La farmacia está en la **segunda** calle a la derecha.
     zh: 藥局在右手邊第二條街上。
   - es: Yo vivo en el **tercer** piso y mis padres viven en el **octavo**.
-    zh: 我住在第三層樓，我爸媽住在第八層。
+    zh: 我住三樓，我爸媽住八樓（照西班牙的樓層算法）。
   - es: Nuestros asientos están en la **séptima** fila.
     zh: 我們的座位在第七排。
   - es: Las **primeras** lecciones del libro son fáciles.
@@ -95,7 +95,7 @@ exercises:
     explanation: meses 是陽性複數，所以用 **primeros**；primer 只用在陽性單數名詞前。
   - id: ordinal-numbers-8
     type: order
-    translation: （這）是我的第一堂西班牙文課。
+    translation: 這是我的第一堂西班牙文課。
     answers:
       - Es mi primera clase de español.
     explanation: 序數 **primera** 放在所有格 mi 和名詞 clase 之間，de español 接在名詞後面。

@@ -77,7 +77,7 @@ exercises:
     type: cloze
     prompt: ¿Qué tienes ___, en esa mano?
     hint: 那裡（靠近對方）
-    translation: 你那裡拿著什麼？就是那隻手上的。
+    translation: 你那隻手上拿的是什麼？
     answers: [ahí]
     explanation: 東西在對方手上，和 esa 對應的副詞是 **ahí**；注意 `h` 在中間，`i` 上有重音符號。
   - id: place-adverbs-7

@@ -28,7 +28,7 @@ examples:
   - es: "**Para ir** al aeropuerto, puedes coger el metro."
     zh: 要去機場的話，你可以搭捷運。
   - es: Llevamos abrigo **para no tener** frío.
-    zh: 我們穿著大衣，免得覺得冷。
+    zh: 我們穿大衣，這樣才不會冷。
   - es: —¿**Para qué** quieres el bolígrafo? —**Para escribir** una postal.
     zh: 「你要原子筆做什麼？」「寫明信片。」
   - es: Este parque es perfecto **para correr**.

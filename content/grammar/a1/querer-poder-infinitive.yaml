@@ -94,4 +94,5 @@ exercises:
     answers:
       - No podemos ir a la fiesta.
       - A la fiesta no podemos ir.
-    explanation: 「不能」的 no 放在變位動詞 **podemos** 前面，原形動詞 ir 緊接在後。
+      - Ir a la fiesta no podemos.
+    explanation: 「不能」的 no 放在變位動詞 **podemos** 前面，原形動詞 ir 通常緊接在後。

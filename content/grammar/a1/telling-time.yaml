@@ -90,7 +90,7 @@ exercises:
     explanation: 抵達的時刻要加 a；鐘點是 una，冠詞用單數，所以是 **a la**。
   - id: telling-time-8
     type: order
-    translation: （現在）是下午三點。
+    translation: 現在是下午三點。
     answers:
       - Son las tres de la tarde.
     explanation: 先說鐘點 **Son las tres**，再接時段 de la tarde，順序和中文相反。

@@ -87,7 +87,7 @@ exercises:
     type: cloze
     prompt: Hugo y Martina ___ siete años.
     hint: 表示年齡的動詞，現在式
-    translation: 雨果和瑪蒂娜都是七歲。
+    translation: 烏戈和瑪蒂娜都是七歲。
     answers: [tienen]
     explanation: 中文雖然說「是七歲」，西班牙文仍然要用 tener；主詞是兩個人，所以用 **tienen**。
   - id: tener-possession-age-8

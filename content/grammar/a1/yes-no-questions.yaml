@@ -81,7 +81,7 @@ exercises:
     explanation: 中文雖然答「對」，事實卻是「不在家吃」，所以西班牙文要答 **No**。
   - id: yes-no-questions-7
     type: cloze
-    prompt: —¿El museo no abre hoy? —___, abre hoy también.
+    prompt: —¿El museo no abre hoy? —___, hoy también abre.
     hint: sí 或 no
     translation: 「博物館今天沒開嗎？」「不，今天也有開。」
     answers: [Sí]
