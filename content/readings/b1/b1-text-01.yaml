@@ -19,7 +19,7 @@ paragraphs:
       zh: 為了避免麻煩，家裡一直都在三月幫她過生日。
     - es: Consuelo no supo la verdad hasta los sesenta años.
       zh: 孔蘇埃蘿直到六十歲才得知真相。
-    - es: Su hija Beatriz estaba vaciando la vieja casa cuando encontró el cuaderno donde el abuelo apuntaba las cosas importantes.
+    - es: Su hija Beatriz estaba vaciando la vieja casa cuando encontró el cuaderno donde su abuelo apuntaba las cosas importantes.
       zh: 她女兒貝雅特麗絲清理老家時，發現了外公用來記錄大事的筆記本。
     - es: "En la página del dos de febrero ponía: «Hoy han nacido tres corderos y una niña»."
       zh: 二月二日那一頁寫著：「今天添了三隻小羊和一個女兒。」
@@ -63,10 +63,10 @@ questions:
     prompt: Consuelo descubrió cuándo había nacido gracias a…
     answer: unas notas que dejó su padre.
     distractors:
-      - un diario que escribió su abuelo.
+      - una carta que guardaba su madre.
       - un carné que encontró su hija.
-    evidence: encontró el cuaderno donde el abuelo apuntaba las cosas importantes
-    explanation: 句中的 el abuelo 是 Beatriz 的外公，也就是 Consuelo 的父親，不是 Consuelo 自己的祖父。女兒找到的是筆記本，不是證件。
+    evidence: encontró el cuaderno donde su abuelo apuntaba las cosas importantes
+    explanation: 句中的 su abuelo 是 Beatriz 的外公，也就是 Consuelo 的父親。女兒找到的是他的筆記本，不是證件；文中也沒有提到母親保存的信。
   - id: b1-text-01-q3
     prompt: ¿Qué ha decidido hacer Consuelo?
     answer: Celebrar las dos fechas cada año.

@@ -35,8 +35,8 @@ paragraphs:
       zh: 最後到了咖啡廳，伊斯邁爾拿起一張餐巾紙寫道：「我以為你會高一點。」
     - es: Felipe se echó a reír y ya no dejaron de hablar en quince días.
       zh: 菲利佩笑了出來，接下來兩個星期，兩人的話就沒停過。
-  - - es: Ismael murió a los ochenta y cinco años sin salir nunca de Tenerife.
-      zh: 伊斯邁爾八十五歲過世，一生從未離開特內里費島。
+  - - es: Ismael nunca salió de Tenerife, donde murió a los ochenta y cinco años.
+      zh: 伊斯邁爾一生從未離開特內里費島，八十五歲時在島上過世。
 explanation: 這篇小傳依時間順序，敘述一位替人寫信的村民和遠方同行的友誼。二十世紀中葉，加那利群島和加利西亞都有大批居民移民委內瑞拉。讀傳記時，可以用簡單過去式找出人生大事，用未完成過去式掌握背景與習慣。
 learningPoints:
   - "**la letra** 除了「字母」，也指「筆跡」：tener buena letra 是「字寫得漂亮」。"

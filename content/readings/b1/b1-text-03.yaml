@@ -37,18 +37,18 @@ paragraphs:
       zh: 從側面看，像極了卡門奶奶。
     - es: Tiene su frente, su barbilla y, claro, su nariz.
       zh: 有她的額頭、她的下巴，當然還有她的鼻子。
-    - es: Nunca me había fijado en que la heredé de ella.
+    - es: Nunca me había fijado en que la había heredado de ella.
       zh: 我從來沒注意到，我的鼻子原來是遺傳自她。
     - es: ¿Te acuerdas de que estaba ahorrando para operarme?
       zh: 妳記得我一直在存錢準備動手術嗎？
     - es: Pues he decidido gastarme ese dinero en ir a verte.
-      zh: 我決定把那筆錢拿來去看妳了。
+      zh: 現在我決定用那筆錢去看妳。
   - - es: Colocarán la estatua en junio.
       zh: 雕像會在六月立起來。
     - es: No le digas nada a mamá, que quiero ver qué cara pone.
       zh: 什麼都別跟媽說，我想看看她會有什麼表情。
   - - es: Un beso,
-      zh: 親一個，
+      zh: 愛妳的
     - es: Julia
       zh: 胡莉亞
 explanation: Julia 寫信告訴姊姊，自己意外成了雕像的模特兒，也因此改變了對長相的看法。從前加利西亞的 lecheras 每天把牛奶頂在頭上，從鄉下走進城裡販賣。信中有許多描述姿勢和身體感覺的說法；她最後的決定沒有明講，要從錢的用途推論出來。

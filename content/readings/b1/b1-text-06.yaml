@@ -46,7 +46,7 @@ paragraphs:
   - - es: ¿Ha encontrado alguna vez el piso perfecto?
       zh: 您遇過完美的公寓嗎？
   - - es: Una vez, en un cuarto sin terraza y sin vistas.
-      zh: 遇過一次，在四樓，沒有露台也沒有景觀。
+      zh: 遇過一次，在五樓，沒有露台也沒有景觀。
     - es: Me acosté a las once y me despertó el dueño a las diez.
       zh: 我十一點躺下，隔天十點才被屋主叫醒。
     - es: "Fue el informe más corto de mi vida: «Cómprelo»."

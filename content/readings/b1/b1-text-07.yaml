@@ -28,7 +28,7 @@ paragraphs:
     - es: Estuve dos días enfadada, pero tiene usted toda la razón.
       zh: 我氣了兩天，但您說得一點也沒錯。
     - es: Además, ayer el niño me preguntó si su historia era tan mala, y eso me dolió mucho más que la nota.
-      zh: 而且昨天孩子問我，他的故事是不是真的那麼差，這句話比分數更讓我難受得多。
+      zh: 而且昨天孩子問我，他的故事是不是真的那麼差，這句話遠比分數更讓我難受。
   - - es: Le envío la redacción auténtica, con sus once faltas.
       zh: 隨信附上他真正的作文，十一個錯誤原封不動。
     - es: La he vuelto a leer con calma y el final, cuando el abuelo compra dos sardinas para engañar a la abuela, es buenísimo.

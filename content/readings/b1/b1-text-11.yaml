@@ -2,7 +2,7 @@ id: b1-text-11
 level: B1
 type: email
 topic: travel
-titleEs: Perdí el tren por desayunar en Portugal
+titleEs: He perdido el tren por desayunar en Portugal
 titleZh: 在葡萄牙吃頓早餐，害我錯過了火車
 paragraphs:
   - - es: "Hola, Marta:"
@@ -40,7 +40,7 @@ paragraphs:
     - es: Te llevo un tarro de miel de cada lado de la frontera.
       zh: 國界兩邊的蜂蜜，我會各帶一罐給妳。
   - - es: Un abrazo,
-      zh: 給妳一個擁抱，
+      zh: 祝好
     - es: Teresa
       zh: 泰瑞莎
 explanation: Teresa 寫信告訴朋友行程有變，解釋原因，並請她幫忙。Rihonor de Castilla 和葡萄牙的 Rio de Onor 緊緊相連，實際上是同一個聚落，但葡萄牙比西班牙本土慢一小時。注意她講昨天的事用簡單過去式，講今天的事用現在完成式，這是西班牙的典型用法。

@@ -36,7 +36,7 @@ paragraphs:
     - es: Ahora ya se ha acostumbrado y ha vuelto al dominó.
       zh: 現在他已經習慣了，也重新回到牌桌上。
     - es: También ha escrito de nuevo al Ayuntamiento, esta vez para preguntar si se puede hacer algo con esos pájaros, que no le dejan leer el periódico en paz.
-      zh: 他還又寫了一封信給市政府，這次是想問能不能管管那些鳥，吵得他沒辦法好好看報紙。
+      zh: 他還再度寫信給市政府，這次是想問能不能管管那些鳥，吵得他沒辦法好好看報紙。
 explanation: 這篇健康報導用一位長輩的故事帶出「年長者聽力退化」的主題，中間穿插醫師的說明與建議，結尾再回到故事。這種「個案、專家、個案」的結構在報刊上很常見；看到 explica、según、recomienda，就知道接下來是專家的看法。
 learningPoints:
   - "**el oído** 指「聽覺」或耳朵內部；看得見的外耳是 **la oreja**。"

@@ -3,7 +3,7 @@ level: B1
 type: email
 topic: society
 titleEs: Presidenta por un domingo
-titleZh: 當了一個星期日的主席
+titleZh: 星期日，我當了一天主席
 paragraphs:
   - - es: "Hola, Gerardo:"
       zh: 嗨，赫拉爾多：
@@ -46,7 +46,7 @@ paragraphs:
     - es: Yo llevo la carne, que ahora me hacen descuento.
       zh: 肉我來帶，現在有人會給我打折了。
   - - es: Un abrazo,
-      zh: 給你一個擁抱，
+      zh: 祝好
     - es: Blanca
       zh: 布蘭卡
 explanation: Blanca 向朋友解釋缺席的原因，並敘述擔任選務人員的一天。西班牙每個投票桌由抽籤選出的三位公民負責，選票要裝進信封再投入票箱。內戰和佛朗哥獨裁期間，西班牙約有四十年沒有自由選舉，直到 1977 年才恢復，這就是老太太那句話的背景。
@@ -73,9 +73,9 @@ questions:
     explanation: 她把可以免除義務的理由全看了一遍，可見想找理由不去。生病和結婚都是她「不符合」的理由，她沒有裝病，也沒有婚禮要改期。
   - id: b1-text-19-q2
     prompt: ¿Por qué fue doña Pura al colegio en persona?
-    answer: Valora mucho un derecho que antes no tenía.
+    answer: Valoraba un derecho que antes no tenía.
     distractors:
-      - No sabía cómo se pide el voto por correo.
+      - No sabía cómo pedir el voto por correo.
       - Quería aprovechar para ver a sus vecinos.
     evidence: había pasado media vida sin elecciones libres y que quería ver caer su sobre en la urna
     explanation: 她有半輩子不能自由投票，所以格外珍惜，要親眼看選票入箱。她沒說不會申請通訊投票，也不是為了見鄰居。

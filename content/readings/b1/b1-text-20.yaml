@@ -15,7 +15,7 @@ paragraphs:
       zh: 這其實是有典故的。
     - es: Según la leyenda, hace muchos siglos santo Toribio vino a predicar a Palencia, pero los vecinos no quisieron escucharlo y lo echaron tirándole piedras.
       zh: 相傳好幾個世紀以前，聖托里比奧來帕倫西亞傳道，居民卻不肯聽，還丟石頭把他趕走。
-    - es: Poco después, el río inundó la ciudad y todos subieron a pedirle perdón al cerro donde se había refugiado.
+    - es: Poco después, el río inundó la ciudad, así que todos subieron al cerro donde él se había refugiado y le pidieron perdón.
       zh: 不久河水淹沒了全城，大家便爬上他藏身的山丘，請求他原諒。
     - es: El santo los perdonó, y hoy lo recordamos cambiando aquellas piedras por bolsas de pan y queso.
       zh: 聖人原諒了他們；如今我們把當年的石頭換成一袋袋麵包和乳酪，來紀念這件事。
@@ -74,7 +74,7 @@ questions:
     evidence: Mientras tanto, Fernando contará a los demás la historia del monumento.
     explanation: 不望彌撒的人會聽 Fernando 介紹雕像的歷史。廣場是全體出發的地點；大家之後是在陽台「下方」會合，不是上去準備袋子。
   - id: b1-text-20-q3
-    prompt: Si alguien del grupo no coge ninguna bolsa,…
+    prompt: La persona del grupo que no coja ninguna bolsa…
     answer: recibirá lo mismo que los otros.
     distractors:
       - podrá comprar una en la ermita.

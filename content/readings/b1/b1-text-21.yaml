@@ -46,7 +46,7 @@ paragraphs:
     - es: Trae zapatos de baile.
       zh: 記得帶舞鞋。
   - - es: Un besico de tu nieta,
-      zh: 孫女親你一下，
+      zh: 愛你的孫女
     - es: Sandra
       zh: 珊德拉
 explanation: 在法國長大的 Sandra 第一次來到爺爺的故鄉，寫明信片告訴他自己的發現。1960 年代，許多安達魯西亞人到法國、德國等地工作，他們的孫輩常在家裡學到帶著鄉音的西班牙文。可以比較第二段開頭和最後一段，看看她對「我是哪裡人」的想法有什麼轉變。

@@ -46,7 +46,7 @@ paragraphs:
     - es: En Zaragoza hay muchos jugadores, pero yo solo echo de menos a uno.
       zh: 薩拉戈薩會打牌的人很多，但我想念的只有一個。
   - - es: Un abrazo,
-      zh: 給你一個擁抱，
+      zh: 祝好
     - es: Andrés
       zh: 安德烈斯
 explanation: 女兒離婚後，Andrés 寫信給前女婿，想找回兩人的交情。guiñote 是亞拉岡地區很盛行的紙牌遊戲，通常兩人一組對打。這位長輩不習慣直接表達感情，許多意思藏在細節裡，例如空櫥窗和「學院冠軍」，需要讀者自己推論。

@@ -83,7 +83,7 @@ questions:
     explanation: 紙箱是用來把用不到的東西寄回家，減輕背包的重量。小說是要寄走，不是留給別人；公告沒提到靴子要放哪裡。
   - id: b1-text-23-q3
     prompt: Para pasar más de una noche en el albergue hay que…
-    answer: presentar un documento de un doctor.
+    answer: presentar un certificado del médico.
     distractors:
       - pedirle permiso a la enfermera.
       - avisar al encargado antes de las siete.

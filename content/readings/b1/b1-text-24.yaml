@@ -15,7 +15,7 @@ paragraphs:
       zh: 莫妮卡開朗、衝動，而且相當迷糊。
     - es: Compró el barco en una tarde, antes de tener el permiso para llevarlo.
       zh: 她一個下午就把船買了下來，那時連開船的執照都還沒有。
-    - es: Yolanda, en cambio, es reservada, prudente y tan desconfiada que consulta tres previsiones del tiempo y se cree la peor.
+    - es: Yolanda, en cambio, es reservada, prudente y tan desconfiada que consulta tres previsiones del tiempo y siempre se queda con la peor.
       zh: 尤蘭達則內斂、謹慎，而且疑心很重，氣象預報要查三家，然後相信最糟的那一家。
     - es: «Acepté trabajar con ella porque estaba segura de que sola se iba a hundir», explica muy seria.
       zh: 她一臉嚴肅地解釋：「我答應和她一起做，是因為我確定她一個人一定會沉船。」

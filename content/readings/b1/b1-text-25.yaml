@@ -40,7 +40,7 @@ paragraphs:
     - es: Déjala trabajar a su manera, sin interrumpirla, y cuando termine, vuelve a pesarlo todo.
       zh: 讓她照自己的方式做，別打斷她，等她做完，再全部秤一次。
     - es: La diferencia es tu receta.
-      zh: 前後的差額就是妳的食譜。
+      zh: 前後的重量差就是妳的食譜。
   - - es: Pero los números son solo la mitad.
       zh: 不過，數字只是其中的一半。
     - es: Mete el dedo en la masa para notar si está espesa, fíjate en cómo cae de la cuchara y escucha cómo suena el aceite cuando está listo.
@@ -88,4 +88,4 @@ questions:
       - En parar a la abuela en cada paso para tomar notas.
       - En pesar la masa antes y después de freírla.
     evidence: cuando termine, vuelve a pesarlo todo
-    explanation: 把材料在做之前和做完之後各秤一次，差額就是用掉的量。要秤的是整包材料和瓶子，不是麵糊；他還特別交代不要打斷奶奶。
+    explanation: 把材料在做之前和做完之後各秤一次，少掉的重量就是用掉的量。要秤的是整包材料和瓶子，不是麵糊；他還特別交代不要打斷奶奶。

@@ -6,7 +6,7 @@ titleEs: Se permite una chuleta por alumno
 titleZh: 每位學生可以帶一張小抄
 paragraphs:
   - - es: Instituto Puente del Guadiana, Badajoz
-      zh: 巴達霍斯瓜地亞納橋中學
+      zh: 巴達霍斯「瓜地亞納橋」中學
     - es: Aviso sobre el examen final de Historia
       zh: 歷史科期末考公告
   - - es: Este curso, por primera vez, los alumnos de primero de Bachillerato podrán entrar en el examen con una chuleta.

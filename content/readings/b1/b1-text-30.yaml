@@ -7,8 +7,8 @@ titleZh: 一個生日，三支火腿
 paragraphs:
   - - es: "Estimada Cristina:"
       zh: 克莉絲蒂娜，您好：
-  - - es: Le escribo en relación con el pedido que hizo ayer en nuestra página, un jamón ibérico de ocho kilos para el cumpleaños de su padre.
-      zh: 來信是想和您談談您昨天在本店網站下的訂單：一支八公斤的伊比利火腿，要送給令尊當生日禮物。
+  - - es: Le escribo en relación con el pedido que hizo el domingo en nuestra página, un jamón ibérico de ocho kilos para el cumpleaños de su padre.
+      zh: 寫這封信，是想談談您星期日在本店網站下的訂單：一支八公斤的伊比利火腿，要送給令尊當生日禮物。
     - es: El pago se ha realizado correctamente y tenemos el producto en el almacén, pero antes de enviarlo debo contarle algo.
       zh: 款項已順利付清，倉庫裡也有現貨，不過出貨之前，有件事我得告訴您。
   - - es: Esta semana hemos recibido otros dos pedidos iguales, para el mismo día y la misma dirección de Huelva.

@@ -7,10 +7,10 @@ titleZh: 每個字母都一樣
 paragraphs:
   - - es: Gonzalo llevaba dos semanas viviendo en Taipéi cuando su empresa lo mandó a hacerse un reconocimiento médico.
       zh: 貢薩洛在台北住了兩個星期，公司就要他去做健康檢查。
-    - es: Como no hablaba chino, Leire, una compañera que había estudiado en Taiwán, se ofreció a acompañarlo.
+    - es: Como él no hablaba chino, Leire, una compañera que había estudiado en Taiwán, se ofreció a acompañarlo.
       zh: 因為他不會說中文，曾在台灣念過書的同事蕾芮主動說要陪他去。
-    - es: Él contestó que no hacía falta, que un cuerpo es igual en todos los idiomas.
-      zh: 他回答說不用，不管講哪種語言，身體都是一樣的。
+    - es: Gonzalo contestó que no hacía falta, que un cuerpo es igual en todos los idiomas.
+      zh: 貢薩洛回答說不用，不管講哪種語言，身體都是一樣的。
   - - es: Al principio todo fue bien.
       zh: 一開始一切順利。
     - es: Lo pesaron, lo midieron y le sacaron sangre en menos de diez minutos.
@@ -69,7 +69,7 @@ questions:
     distractors:
       - Su compañera tenía que estudiar ese día.
       - Quería practicar el chino que sabía.
-    evidence: Él contestó que no hacía falta
+    evidence: Gonzalo contestó que no hacía falta
     explanation: Leire 願意陪他，是他自己覺得不需要；Leire 在台灣念書是以前的事，而他根本不會說中文。
   - id: b1-text-33-q2
     prompt: ¿Por qué salió la enfermera de la sala?

@@ -14,7 +14,7 @@ paragraphs:
     - es: Todas preguntan por qué, desde principios de mes, en nuestros crucigramas se repiten tanto las palabras «perdón», «vuelve» e «idiota».
       zh: 每一封都在問，為什麼從月初開始，填字遊戲裡一再出現「對不起」、「回來」和「笨蛋」這幾個詞。
     - es: Muchos lectores se quejan también de la definición del pasado martes, «persona que tenía razón, seis letras», porque la solución era «Noelia».
-      zh: 許多讀者也抱怨上星期二的提示「有理的那個人，六個字母」，答案竟然是「諾耶莉亞」。
+      zh: 許多讀者也抱怨上星期二的提示「有理的那個人，六個字母」，答案竟然是人名 Noelia（諾耶莉亞）。
   - - es: Hemos hablado con Esteban Uriarte, que prepara esta sección desde hace veintiséis años.
       zh: 我們已經和負責這個版面二十六年的埃斯特萬．烏里亞特談過了。
     - es: Nuestro colaborador ha reconocido que discutió con su mujer y que ella se fue unos días a casa de una hermana.
@@ -35,11 +35,11 @@ paragraphs:
       zh: 最後向各位報告，那一題只有一個人完全答對。
     - es: Junto a sus respuestas, nos ha enviado una definición para el autor.
       zh: 她除了答案，還附上了一則要給出題者的提示。
-    - es: "La publicamos de forma excepcional y por última vez: «Día de la semana en que puedes venir a buscarme, siete letras; trae flores»."
-      zh: 本報破例刊出，下不為例：「你可以來接我的那一天是星期幾，七個字母；記得帶花。」
+    - es: "La publicamos de forma excepcional y por última vez: «Día de la semana en que puedes venir a buscarme, nueve letras; trae flores»."
+      zh: 本報破例刊出，下不為例：「你可以來接我的那一天是星期幾，九個字母；記得帶花。」
     - es: Rogamos a los lectores que no llamen a la redacción para ayudarlo.
       zh: 懇請各位讀者不要打電話到編輯部幫他解題。
-explanation: 一家地方報社刊登啟事，說明填字遊戲為什麼變得很奇怪：出題者在用它向太太道歉。啟事依「讀者反映、調查結果、處理措施」的順序寫成，趣味來自正經的語氣和家務事之間的反差。最後那道題你也解得出來：七個字母的那一天是 viernes。
+explanation: 一家地方報社刊登啟事，說明填字遊戲為什麼變得很奇怪：出題者在用它向太太道歉。啟事依「讀者反映、調查結果、處理措施」的順序寫成，趣味來自正經的語氣和家務事之間的反差。最後那道題你也解得出來：九個字母的那一天是 miércoles。
 learningPoints:
   - "**pasatiempos** 是報紙上的益智遊戲；**crucigrama** 是「填字遊戲」，每一題的提示叫 **definición**。"
   - 報社用語：**redacción**（編輯部）、**sección**（版面、專欄）、**edición**（某一天或某一版的報紙）、**colaborador**（特約作者）。

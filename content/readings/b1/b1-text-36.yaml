@@ -72,7 +72,7 @@ questions:
       - Porque participaron muchos menos clientes.
       - Porque en el bote había el doble de corchos.
     evidence: casi nadie se atrevió a alejarse de esa cifra
-    explanation: 大家都跟著第一位先生寫的數字猜；文中沒說參加的人變少，「兩倍」指的是平均值和實際數量的差距，不是軟木塞變多了。
+    explanation: 大家都跟著第一位先生寫的數字猜；文中沒說參加的人變少，el doble 是說平均值高達實際數量的兩倍，不是軟木塞變多了。
   - id: b1-text-36-q3
     prompt: ¿Qué hacen ahora los compañeros de Eva en las reuniones?
     answer: Escriben sus ideas sin conocer las de su jefa.

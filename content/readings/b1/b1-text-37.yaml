@@ -14,7 +14,7 @@ paragraphs:
     - es: Era la playa que pinté hace quince años para la boda de mi primo Antonio, el último cuadro que terminé antes de entrar en el banco.
       zh: 那是十五年前我為表哥安東尼奧的婚禮畫的海灘，也是我進銀行工作以前完成的最後一幅畫。
     - es: ¡Cuántas veces me ha dicho que lo tiene colgado en el dormitorio!
-      zh: 他跟我說過多少次，那幅畫就掛在他的臥室裡！
+      zh: 他不知跟我說過多少次，那幅畫就掛在他的臥室裡！
   - - es: Sin decir quién era, le he preguntado el precio al vendedor.
       zh: 我沒有表明身分，向攤販問了價錢。
     - es: Me ha contestado que costaba cuarenta euros con marco y cinco sin él.
@@ -30,7 +30,7 @@ paragraphs:
     - es: Yo, muerta de vergüenza, le he comentado que las rocas parecían patatas y que el cielo tenía demasiado gris.
       zh: 我羞得要命，就跟他說，那些岩石畫得像馬鈴薯，天空也用了太多灰色。
     - es: «Usted no entiende de pintura, señora», me ha respondido, bastante ofendido.
-      zh: 他很不高興地回我：「這位太太，妳不懂畫。」
+      zh: 他很不高興地回我：「這位太太，您不懂畫。」
     - es: «Yo nací delante de esa playa y todos la pintan azul; esta es la primera vez que la veo como es».
       zh: 「我就出生在那片海灘前面，每個人都把它畫成藍色的；這是我第一次看到有人畫出它真正的樣子。」
     - es: Ha pagado los cuarenta euros y le ha dicho al vendedor que podía quedarse con el marco.

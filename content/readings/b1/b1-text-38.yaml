@@ -48,7 +48,7 @@ paragraphs:
   - - es: Un beso,
       zh: 愛妳的
     - es: Maite
-      zh: 麥特
+      zh: 瑪伊特
 explanation: Maite 替編籃子維生的姊妹 Celia 看完帳，寫信告訴她為什麼生意很好卻賺不到錢。昆卡省是西班牙主要的柳條產地。信中數字很多，不必急著計算，先分清楚哪些是售價、哪些是成本，再看 o sea 和 por eso 後面的結論。
 learningPoints:
   - "**llegar a fin de mes** 是「錢夠用到月底」，常用否定句表示入不敷出。"

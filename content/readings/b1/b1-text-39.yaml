@@ -10,7 +10,7 @@ paragraphs:
     - es: Este sábado, ven a cruzar despacio
       zh: 這個星期六，一起來慢慢過馬路
   - - es: El semáforo que hay delante del centro de salud está en verde dieciocho segundos.
-      zh: 健康中心前的行人號誌，綠燈只有十八秒。
+      zh: 衛生所前的行人號誌，綠燈只有十八秒。
     - es: Nuestro vecino Adrián, de ochenta y siete años, necesita treinta y uno para llegar al otro lado.
       zh: 我們八十七歲的鄰居亞德里安，卻需要三十一秒才走得到對面。
     - es: Desde que un coche estuvo a punto de atropellarlo, va al médico en autobús, aunque ve la consulta desde su ventana.
@@ -66,7 +66,7 @@ questions:
       - Porque vive lejos del centro de salud.
       - Porque un coche le rompió una pierna.
     evidence: Desde que un coche estuvo a punto de atropellarlo, va al médico en autobús
-    explanation: 他差點被撞之後就不敢過那條馬路；健康中心就在他家對面，而 estuvo a punto de 表示車子並沒有真的撞到他。
+    explanation: 他差點被撞之後就不敢過那條馬路；衛生所就在他家對面，而 estuvo a punto de 表示車子並沒有真的撞到他。
   - id: b1-text-39-q2
     prompt: ¿Qué va a pasar el sábado?
     answer: Una política acompañará a un vecino mayor.

@@ -22,7 +22,7 @@ paragraphs:
   - - es: Sergio, farmacéutico, va a misa todos los domingos y reza durante las seis horas que dura la procesión.
       zh: 塞爾希奧是藥師，每個星期日都去望彌撒，遊行的六個小時裡也一直在祈禱。
     - es: «Hay gente que reza con palabras; yo rezo mejor con la espalda», dice.
-      zh: 他說：「有人用言語祈禱，我比較擅長用背。」
+      zh: 他說：「有人用言語祈禱，我更擅長用自己的背來祈禱。」
     - es: Daniel, en cambio, no es creyente.
       zh: 丹尼爾則沒有信仰。
     - es: Entró para sustituir a su padre, que se había hecho daño en una rodilla, y pensaba quedarse solo un año.

@@ -44,7 +44,7 @@ paragraphs:
     - es: Mi hermano decía lo mismo, y ahora se levanta a las seis para amasar y me manda fotos de sus panes.
       zh: 我弟以前也這麼說，現在卻六點就起床揉麵，還一直傳他的麵包照片給我。
     - es: Por si acaso, te he dejado la receta de la abuela y un bote vacío.
-      zh: 為了以防萬一，我把外婆的食譜和一個空罐子也留給你了。
+      zh: 以防萬一，我把外婆的食譜和一個空罐子也留給你了。
     - es: Ve pensando un nombre.
       zh: 你可以開始想名字了。
   - - es: Un beso,
@@ -85,7 +85,7 @@ questions:
     prompt: ¿Por qué le ha dejado Lucía un bote vacío?
     answer: Porque cree que él querrá su propia masa.
     distractors:
-      - Porque teme que el otro bote se rompa.
+      - Porque él lo necesita para medir la harina.
       - Porque quiere que le guarde unas tortitas.
     evidence: Por si acaso, te he dejado la receta de la abuela y un bote vacío.
-    explanation: 她料想 Alberto 會像她弟弟一樣迷上做麵包，所以連名字都要他先想好；空罐不是備用容器，煎餅則是給他自己吃的。
+    explanation: 她料想 Alberto 會像她弟弟一樣迷上做麵包，所以連名字都要他先想好；麵粉是用湯匙量的，用不到空罐，煎餅則是給他自己吃的。

@@ -6,12 +6,12 @@ titleEs: He contratado a mi padre
 titleZh: 我雇用了我爸
 paragraphs:
   - - es: El blog de Lucas, un pequeño empresario en Murcia
-      zh: 莫夫西亞小老闆盧卡斯的部落格
+      zh: 莫夕亞小老闆盧卡斯的部落格
   - - es: Hace un año publiqué una oferta de empleo para mi empresa, que vende limones por internet.
       zh: 一年前，我替自己在網路上賣檸檬的公司刊登了一則徵才啟事。
     - es: Por una vez, en lugar de pedir currículums, puse una prueba anónima que consistía en responder a un cliente enfadado.
       zh: 這一次我破例不收履歷，改出一道匿名測驗：回覆一位生氣的顧客。
-    - es: Una de las cuarenta respuestas era tan buena que cité a su autor al día siguiente.
+    - es: Una de las cuarenta respuestas era tan buena que cité a su autor para el día siguiente.
       zh: 四十份答案中有一份寫得實在太好，我便約了作者隔天來面試。
     - es: A las nueve en punto se abrió la puerta y entró mi padre con el traje de las bodas.
       zh: 九點整，門一開，走進來的是我爸，身上穿著喝喜酒才穿的那套西裝。
@@ -38,7 +38,7 @@ paragraphs:
     - es: Pero, cuando un pedido llega tarde, hace algo que a los demás nos da pánico, que es llamar por teléfono.
       zh: 可是每當訂單延誤，他就會做一件我們其他人都怕得要命的事：打電話。
     - es: Pide perdón, pregunta por la familia y, cuando cuelga, el cliente ha comprado otra caja.
-      zh: 他先道歉，再問候對方的家人，等掛上電話，客人已經又買了一箱。
+      zh: 他先道歉，再關心一下對方家人的近況，等掛上電話，客人已經又買了一箱。
   - - es: Os cuento esto porque hay algo que no me deja tranquilo.
       zh: 我把這件事寫出來，是因為有一點一直讓我過意不去。
     - es: Antes, cuando me llegaba el currículum de alguien de su edad, yo tampoco pasaba de la fecha de nacimiento.
@@ -67,7 +67,7 @@ questions:
     distractors:
       - Porque quería ayudarlo después de dos años en el paro.
       - Porque se lo había prometido en una comida familiar.
-    evidence: Una de las cuarenta respuestas era tan buena que cité a su autor al día siguiente.
+    evidence: Una de las cuarenta respuestas era tan buena que cité a su autor para el día siguiente.
     explanation: 甄選是匿名的，Lucas 只看答案就選中了他，所以不是出於同情；父親也刻意沒在家庭聚餐時提這件事。
   - id: b1-text-48-q2
     prompt: ¿Qué error cometió Lucas en los primeros meses?

@@ -36,7 +36,7 @@ paragraphs:
   - - es: Salimos en treinta y ocho minutos, el mejor tiempo del año.
       zh: 我們三十八分鐘就出來了，是今年的最佳成績。
     - es: El encargado, que lo había visto todo por las cámaras, nos dijo que nunca le habían dejado la sala tan limpia.
-      zh: 店員從監視器看到了全部的過程，他說從來沒有人把房間留得這麼乾淨。
+      zh: 店員從監視器看到了全部的過程，他說從來沒有客人玩完之後，房間還這麼乾淨。
     - es: Ella solo comentó que el piso era oscuro y que no nos convenía.
       zh: 奶奶只說，這間房子採光不好，不適合我們。
   - - es: Yo creía que se había aburrido, pero anoche me llamó para preguntar si había «más pisos de esos».
@@ -53,7 +53,7 @@ explanation: Ainhoa 寫信告訴生病缺席的弟弟，臨時來湊人數的奶
 learningPoints:
   - 遊戲用語：**sala de escape**（密室逃脫）、**pista**（線索）、**candado**（掛鎖）、**encerrar**（把人關起來）。
   - "**estar ambientado en** 表示遊戲、小說或電影「以……為背景」。"
-  - "**no soportar** 是「受不了」；**recoger** 不接受詞時，常指「收拾、整理」。"
+  - "**no soportar** 是「受不了」；**recoger** 後面沒有受詞時，常指「收拾、整理」。"
   - "**convenir** 是「對某人合適、有利」：no nos convenía 就是「不適合我們」。"
 grammarNotes:
   - grammarId: temporal-al-mientras

@@ -10,7 +10,7 @@ paragraphs:
     - es: Pedido conjunto de Navidad
       zh: 聖誕節團購
   - - es: Un año más, vamos a unir dos grandes tradiciones, la española de comer turrón y la taiwanesa de comprar en grupo.
-      zh: 今年，我們要再度結合兩項偉大的傳統：西班牙人的吃杜隆糖，和台灣人的團購。
+      zh: 今年，我們要再度結合兩項偉大的傳統：西班牙人吃杜隆糖，台灣人揪團購。
     - es: Una pequeña fábrica de Jijona nos ofrece cada tableta a trescientos dólares taiwaneses.
       zh: 希霍納的一家小工廠給我們的價格是每片新台幣三百元。
     - es: Si llegamos a las doscientas unidades, no nos cobrará el transporte; si no, lo dividiremos entre todos.
@@ -32,15 +32,15 @@ paragraphs:
     - es: Y no insistáis en pedir chorizo, porque la entrada de carne en Taiwán está muy controlada y las multas son altísimas.
       zh: 還有，請別再吵著要訂西班牙臘腸了，台灣對肉品入境管制很嚴，罰款非常高。
   - - es: Las cajas llegarán a principios de diciembre a la cafetería de Santiago, que nos presta su almacén durante una semana.
-      zh: 貨會在十二月初送到聖地牙哥的咖啡館，他把倉庫借給我們一個星期。
+      zh: 貨會在十二月初送到聖地牙哥開的咖啡館，他把倉庫借給我們一個星期。
     - es: Id a recogerlas por la tarde, cuando hay menos clientes, y llevad vuestra propia bolsa.
       zh: 請在下午客人比較少的時候去取貨，並自備袋子。
-    - es: Lo que quede allí después de esos siete días se servirá en la fiesta del club, y le daremos las gracias públicamente a su dueño.
-      zh: 七天後還沒領走的，將在俱樂部的派對上招待大家，我們也會公開向物主致謝。
+    - es: Lo que quede allí después de esos siete días se servirá en la fiesta del club, y le daremos las gracias públicamente a la persona que lo pagó.
+      zh: 七天後還沒領走的，將在俱樂部的派對上招待大家，我們也會公開向出錢的人致謝。
   - - es: Revisad el pedido antes de marcharos.
       zh: 離開前請先檢查商品。
     - es: Si algún paquete está abierto o caducado, os devolveremos el dinero.
-      zh: 如果包裝已經破損或過期，我們會退款。
+      zh: 如果有哪一包已經開封或過期，我們會退款。
     - es: No se aceptan reclamaciones por tabletas partidas, ya que de todas formas ibais a partirlas.
       zh: 糖片斷裂恕不受理，反正你們本來也要把它掰開。
     - es: Tampoco es un defecto que el blando suelte un poco de aceite; es de la almendra y, con este clima, a todos nos pasa algo parecido.
@@ -82,4 +82,4 @@ questions:
       - Si el turrón llega roto en varios trozos.
       - Si no se recoge el pedido en una semana.
     evidence: Si algún paquete está abierto o caducado, os devolveremos el dinero.
-    explanation: 只有包裝破損或過期才退款；糖片斷裂不受理，逾期沒領的則會在派對上請大家吃掉。
+    explanation: 只有已經開封或過期才退款；糖片斷裂不受理，逾期沒領的則會在派對上請大家吃掉。
