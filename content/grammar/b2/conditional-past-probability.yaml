@@ -59,7 +59,7 @@ exercises:
     explanation: no me abrió 是過去的事實，**estaría** en la ducha 推測他當時沒開門的原因；有 en tu lugar 的句子是在給建議，有 mañana 的句子則是委婉的提議。
   - id: conditional-past-probability-4
     type: choice
-    prompt: 「Se compró una moto que le costaría tres mil euros, no lo sé seguro.」說話的人想表達什麼？
+    prompt: 有人說 «Se compró una moto que le costaría tres mil euros, no lo sé seguro»。說話的人想表達什麼？
     answer: 他估計那輛機車當時的售價
     distractors: [他確知那輛機車當時的售價, 他預測那輛機車將來的售價]
     explanation: 機車已經買了，**costaría** 等於 probablemente costó，是在估計當時的價錢；確知的話會說 costó，預測將來則用 costará。

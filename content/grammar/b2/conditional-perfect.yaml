@@ -56,7 +56,7 @@ exercises:
     explanation: 事後說「換作是我」，用 **habría aceptado**；過去分詞不跟著受詞 la 變成陰性，habré aceptado 也不能表示與事實相反的假設。
   - id: conditional-perfect-3
     type: choice
-    prompt: 「Sin el mapa no habríamos encontrado el refugio.」實際上發生了什麼事？
+    prompt: 根據 «Sin el mapa no habríamos encontrado el refugio»，實際上發生了什麼事？
     answer: 我們有地圖，也找到了山屋。
     distractors: [我們沒地圖，也沒找到山屋。, 我們有地圖，卻沒找到山屋。]
     explanation: 這句是「要是沒有地圖，我們就找不到山屋了」。sin el mapa 只是假設，**no habríamos encontrado** 也與事實相反，所以其實有地圖，而且找到了。

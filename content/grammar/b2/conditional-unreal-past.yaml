@@ -56,7 +56,7 @@ exercises:
     translation: 要是你昨晚早點睡，現在就不會這麼累了。
     answer: estarías
     distractors: [estuvieses, estarás]
-    explanation: 條件在昨晚，結果在現在，所以用簡單條件式 **estarías**。estuvieses 是虛擬式，不能表示結果；estarás 只搭配有可能實現的條件。
+    explanation: 條件在昨晚，結果在現在，所以用簡單條件式 **estarías**。estuvieses 是虛擬式未完成過去式，只能放在 si 子句，不能表示結果；estarás 只搭配有可能實現的條件。
   - id: conditional-unreal-past-4
     type: choice
     prompt: 從 «Si Hugo hablara francés, le habrían dado el puesto» 可以知道什麼？

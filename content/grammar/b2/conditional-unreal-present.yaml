@@ -48,7 +48,7 @@ exercises:
     translation: 要是我們住在海邊，就會天天去海灘。
     answer: iríamos
     distractors: [iremos, fuésemos]
-    explanation: 假想情況的結果用簡單條件式 **iríamos**。iremos 要搭配真實條件 si vivimos；fuésemos 是虛擬式，不能用來表示結果。
+    explanation: 假想情況的結果用簡單條件式 **iríamos**。iremos 要搭配真實條件 si vivimos；fuésemos 是虛擬式未完成過去式，不能用來表示結果。
   - id: conditional-unreal-present-3
     type: choice
     prompt: 從 «Si Clara no trabajara hoy, vendría a la excursión» 可以知道什麼？

@@ -13,7 +13,7 @@ points:
   - mejor dicho 是「應該說、更確切地說」，用來更正自己剛說的話，前面可以加 o：Te llamo mañana o, **mejor dicho**, el lunes.
   - en cuanto a 是「至於」，把話題轉到另一個面向，後面接名詞、代名詞或原形動詞：**En cuanto al** horario, es bastante flexible. 意思相近的還有 respecto a 和 con respecto a。
   - 別漏掉 en cuanto a 的 a；沒有 a 的 en cuanto 是「一……就……」：**En cuanto** llegue, te aviso.
-  - 聊天時臨時想到另一件事，用 por cierto「對了、順帶一提」；它不是「當然」的意思：**Por cierto**, ¿cómo está tu madre?
+  - 聊天時臨時想到另一件事，用 por cierto「對了、順帶一提」；別把它和表示「當然」的 por supuesto 混淆：**Por cierto**, ¿cómo está tu madre?
 table:
   columns: [連接語, 作用, 意思]
   rows:

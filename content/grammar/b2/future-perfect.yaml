@@ -63,7 +63,7 @@ exercises:
     explanation: 指未來的 cuando 子句要用虛擬式 **te despiertes**；簡單未來式和未來完成式都不能放在這種時間子句裡。
   - id: future-perfect-4
     type: choice
-    prompt: 同事還沒進辦公室，有人說「Se habrá dormido.」。這個人的意思是什麼？
+    prompt: 同事還沒進辦公室，有人說 «Se habrá dormido»。這個人的意思是什麼？
     answer: 猜想他睡過頭了
     distractors: [確定他睡過頭了, 預料他等一下會睡著]
     explanation: 這裡沒有未來的時間點，**se habrá dormido** 是在推測已經發生的事；確定的話會說 se ha dormido，預料之後的事則說 se dormirá。

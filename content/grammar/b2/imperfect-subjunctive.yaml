@@ -49,7 +49,7 @@ exercises:
     explanation: recomendó que 是過去的建議，要接虛擬式 **caminara**；有重音符號的 caminará 是簡單未來式，caminaba 則是陳述式。
   - id: imperfect-subjunctive-2
     type: choice
-    prompt: 「Quería que vinierais.」裡的 vinierais 可以換成哪個形式，意思完全不變？
+    prompt: «Quería que vinierais» 裡的 vinierais 可以換成哪個形式，意思完全不變？
     answer: vinieseis
     distractors: [vinisteis, vendríais]
     explanation: 字尾 -ra 和 -se 可以互換，vinierais 等於 **vinieseis**；vinisteis 是簡單過去式，vendríais 是簡單條件式。

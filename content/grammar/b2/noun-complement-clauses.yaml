@@ -31,9 +31,9 @@ examples:
   - es: "**El hecho de que** un producto **sea** caro no garantiza su calidad."
     zh: 產品賣得貴，並不保證品質就好。
   - es: A mis padres no les gusta **la idea de que viaje** sola.
-    zh: 我爸媽不喜歡我獨自去旅行這個主意。
+    zh: 我想一個人去旅行，但爸媽不喜歡這個主意。
   - es: Le escribí con la esperanza **de que** me **perdonara**.
-    zh: 我抱著他會原諒我的希望，寫了信給他。
+    zh: 我寫了信給他，希望他能原諒我。
 mistake:
   incorrect: He llegado a la conclusión que necesito otro trabajo.
   correct: He llegado a la conclusión de que necesito otro trabajo.
@@ -90,7 +90,7 @@ exercises:
     explanation: riesgo 表示可能性，不是在陳述事實，所以用虛擬式 **lleguéis**。注意字根要改拼成 llegu-。
   - id: noun-complement-clauses-8
     type: order
-    translation: 我們沒有放棄他會回來的希望。
+    translation: 我們沒有放棄希望，仍然盼著他回來。
     answers:
       - No perdemos la esperanza de que vuelva.
     explanation: no perder la esperanza 是「不放棄希望」；希望的內容放在名詞後面，用 **de que** 加虛擬式 vuelva。

@@ -78,7 +78,7 @@ exercises:
     explanation: 「逗號」是陰性，說 **una** coma；陽性的 un coma 是「昏迷」。
   - id: noun-gender-meaning-6
     type: cloze
-    prompt: Llevas unos pendientes muy ___. ¿Son de plata?
+    prompt: ¡Qué pendientes tan ___ llevas! ¿Son de plata?
     hint: bonito
     translation: 你戴的耳環好漂亮，是銀的嗎？
     answers: [bonitos]
@@ -86,7 +86,7 @@ exercises:
   - id: noun-gender-meaning-7
     type: cloze
     prompt: El nuevo hospital se construirá con capital ___.
-    hint: privado
+    hint: privado 或 privada
     translation: 新醫院將以民間資金興建。
     answers: [privado]
     explanation: 這裡沒有冠詞，要從意思判斷：capital 指「資金」時是陽性，所以用 **privado**。

@@ -47,7 +47,7 @@ exercises:
   - id: perfect-infinitive-2
     type: choice
     prompt: Mis hijas están orgullosas de haber ___ la carrera.
-    translation: 我的女兒們很自豪念完了大學。
+    translation: 我的女兒們念完了大學，為此感到很自豪。
     answer: terminado
     distractors: [terminadas, terminada]
     explanation: haber 後面的過去分詞固定用 **terminado**，既不跟主詞 mis hijas 一致，也不跟受詞 la carrera 一致。

@@ -70,7 +70,7 @@ exercises:
   - id: purpose-formal-5
     type: cloze
     prompt: Realizamos esta encuesta a ___ de mejorar nuestro servicio.
-    hint: 目的
+    hint: 目的，三個字母
     translation: 我們進行這項問卷調查，是為了改善服務。
     answers: [fin]
     explanation: a **fin** de 是固定片語，中間不加冠詞；前後主詞相同，所以接原形動詞 mejorar。

@@ -68,7 +68,7 @@ exercises:
     type: cloze
     prompt: Es un cantante ___ canciones conoce todo el mundo.
     hint: cuyo
-    translation: 他是一位歌曲人人耳熟能詳的歌手。
+    translation: 他是一位歌手，他的歌人人耳熟能詳。
     answers: [cuyas]
     explanation: canciones 是陰性複數，所以用 **cuyas**，和 un cantante 的性數無關。
   - id: relative-cuyo-6
@@ -82,7 +82,7 @@ exercises:
     type: cloze
     prompt: Son unos amigos ___ ayuda siempre puedo contar.
     hint: 介系詞和 cuyo 的正確形式
-    translation: 他們這些朋友，是我隨時都能指望來幫忙的人。
+    translation: 他們是我隨時都能依靠、總會幫我一把的朋友。
     answers: [con cuya]
     explanation: 「指望、依靠」是 contar con，介系詞要移到關係詞前面；ayuda 是陰性單數，所以是 **con cuya**。
   - id: relative-cuyo-8

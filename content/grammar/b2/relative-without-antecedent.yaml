@@ -86,8 +86,8 @@ exercises:
     prompt: Prometieron que darían cien euros a quien ___ a su gato, pero nadie llamó.
     hint: encontrar
     translation: 他們承諾誰找到他們的貓就給誰一百歐元，可是沒有人打電話來。
-    answers: [encontrara, encontrase]
-    explanation: 當時不知道誰會找到，要用虛擬式；整句敘述的是過去，所以用虛擬式未完成過去式 **encontrara** 或 **encontrase**。
+    answers: [encontrara, encontrase, hubiera encontrado, hubiese encontrado]
+    explanation: 當時不知道誰會找到，要用虛擬式；整句敘述的是過去，所以用虛擬式未完成過去式 **encontrara** 或 **encontrase**；若指當時已經找到貓的人，也可以說 hubiera encontrado。
   - id: relative-without-antecedent-8
     type: order
     translation: 你需要什麼就全部拿去。

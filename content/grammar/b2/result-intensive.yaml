@@ -43,7 +43,7 @@ exercises:
   - id: result-intensive-1
     type: choice
     prompt: El café estaba ___ caliente que me quemé la lengua.
-    translation: 咖啡燙到把我的舌頭都燙傷了。
+    translation: 咖啡熱得把我的舌頭都燙傷了。
     answer: tan
     distractors: [muy, tanto]
     explanation: caliente 是形容詞，用 **tan**... que；muy 不能和 que 搭配引出結果，tanto 則用於名詞或動詞。
