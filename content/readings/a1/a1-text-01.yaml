@@ -3,7 +3,7 @@ level: A1
 type: email
 topic: identity
 titleEs: César León León, de León
-titleZh: 來自雷昂的塞薩爾・雷昂・雷昂
+titleZh: 來自雷昂的塞薩爾．雷昂．雷昂
 paragraphs:
   - - es: "Buenos días, Natalia:"
       zh: 娜塔莉亞，早安：
@@ -12,9 +12,9 @@ paragraphs:
     - es: Usted cree que hay un error en mis datos, pero todo está bien.
       zh: 您認為我的資料有誤，不過其實全都正確。
   - - es: Me llamo César León León.
-      zh: 我叫塞薩爾・雷昂・雷昂。
+      zh: 我叫塞薩爾．雷昂．雷昂。
     - es: Mi padre se llama Luis León y mi madre, Ana León.
-      zh: 我爸爸叫路易斯・雷昂，我媽媽叫安娜・雷昂。
+      zh: 我爸爸叫路易斯．雷昂，我媽媽叫安娜．雷昂。
     - es: Él es español y ella es peruana.
       zh: 爸爸是西班牙人，媽媽是秘魯人。
     - es: Yo soy de León y vivo aquí, cerca de la catedral.

@@ -6,7 +6,7 @@ titleEs: Mi medicina se llama Canela
 titleZh: 我的藥名叫「肉桂」
 paragraphs:
   - - es: "Estimada doctora Miriam Prieto:"
-      zh: 米莉安・普列托醫師您好：
+      zh: 米莉安．普列托醫師您好：
   - - es: "Tengo buenas noticias: estoy mucho mejor."
       zh: 向您報告一個好消息：我好多了。
     - es: Ya no tengo dolor de espalda y duermo ocho horas sin pastillas.
@@ -28,7 +28,7 @@ paragraphs:
   - - es: Muchas gracias y un saludo,
       zh: 非常感謝，祝好
     - es: Esteban Calvo
-      zh: 艾斯特班・卡爾沃
+      zh: 艾斯特班．卡爾沃
 explanation: Esteban 寫信向家庭醫師報告近況，順便請她更改看診時間。他把女兒寄養的狗比喻成藥，連散步的時間都寫得像藥袋上的服用說明。書信裡的請求常放在最後一段，一定要讀到結尾。
 learningPoints:
   - 描述症狀常用 **tener**，如 **tener dolor de espalda**（背痛）、**tener tos**（咳嗽）。

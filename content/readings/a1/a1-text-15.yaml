@@ -48,7 +48,7 @@ questions:
     evidence: A las diez, ella abre un periódico y lee en voz alta durante media hora.
     explanation: Lola 十點開始朗讀報紙，大家是去聽新聞的。足球只是報上的話題，現場沒有球賽可看；書報攤也不是廣播電台。
   - id: a1-text-15-q2
-    prompt: ¿Qué dice el texto de Andrés?
+    prompt: ¿Qué dice el texto sobre Andrés?
     answer: Tiene problemas en los ojos.
     distractors:
       - Trabaja en la televisión.

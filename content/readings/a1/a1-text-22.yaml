@@ -19,7 +19,7 @@ paragraphs:
       zh: 羅德里戈說：「他會先說『不好意思』，然後我們就聊上半個小時。」
   - - es: Rodrigo estudia en Salamanca y su familia vive muy lejos, en Chile.
       zh: 羅德里戈在薩拉曼卡念書，家人遠在智利。
-    - es: Ahora, todos los domingos, los dos amigos quedan debajo del reloj de la Plaza Mayor y comen juntos.
+    - es: Ahora, todos los domingos, los dos amigos quedan debajo del reloj de la plaza Mayor y comen juntos.
       zh: 現在每個星期日，這對朋友都約在主廣場的大鐘下見面，再一起吃午餐。
   - - es: Julián tiene un móvil nuevo, con números muy grandes, pero llama a Rodrigo todas las tardes.
       zh: 胡利安換了一支數字很大的新手機，卻還是每天下午打給羅德里戈。
@@ -33,7 +33,7 @@ learningPoints:
   - "**juntos** 是「一起」，如果全是女性就用 **juntas**。"
 grammarNotes:
   - grammarId: contractions-al-del
-    note: 「llama **al** chico」、「debajo **del** reloj」：a 加 el 縮合成 al，de 加 el 縮合成 del；de la Plaza 則不縮合。
+    note: 「llama **al** chico」、「debajo **del** reloj」：a 加 el 縮合成 al，de 加 el 縮合成 del；de la plaza 則不縮合。
   - grammarId: opinion-indicative
     note: 「Mucha gente **cree que son** abuelo y nieto」：creer que 後面接陳述式，說出某人的想法，que 不能省略。
 questions:

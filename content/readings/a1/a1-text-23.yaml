@@ -15,8 +15,8 @@ paragraphs:
       zh: 一根手指大約兩公分寬。
   - - es: Para una mesa, abres bien la mano.
       zh: 量桌子，就把手掌完全張開。
-    - es: Del primer dedo al último hay unos veinte centímetros.
-      zh: 從第一根手指到最後一根，大約是二十公分。
+    - es: Del primer dedo al último hay un palmo, unos veinte centímetros.
+      zh: 從第一根手指到最後一根的距離是「一掌」，大約二十公分。
   - - es: Para un sofá, abres los brazos.
       zh: 量沙發，就張開雙臂。
     - es: ¿Mides un metro setenta de la cabeza a los pies?
@@ -27,8 +27,8 @@ paragraphs:
       zh: 注意：每個人的身體都不一樣！
     - es: Santiago, el hijo de Emilio, es muy alto y juega al baloncesto.
       zh: 艾米里歐的兒子聖地牙哥個子很高，平常打籃球。
-    - es: Para el padre, la mesa de la cocina mide seis manos; para el hijo, solo cinco.
-      zh: 同一張廚房的桌子，爸爸量起來是六個手掌長，兒子量起來卻只有五個。
+    - es: Para el padre, la mesa de la cocina mide seis palmos; para el hijo, solo cinco.
+      zh: 同一張廚房的桌子，爸爸量起來是六掌，兒子量起來卻只有五掌。
 explanation: 這篇生活小技巧教人用手指、手掌和雙臂估計長度，由小到大一段講一種方法。手掌張開時拇指到小指的距離，西班牙文叫做 palmo，是傳統的長度單位，至今口語裡仍然常用。文中用 tú 的現在式說明做法，語氣就像當面示範。
 learningPoints:
   - 身體部位：**dedo**（手指）、**mano**（手）、**brazo**（手臂）、**cabeza**（頭）、**pie**（腳）。
@@ -65,5 +65,5 @@ questions:
     distractors:
       - Son muy pequeñas.
       - Son como las de Emilio.
-    evidence: la mesa de la cocina mide seis manos; para el hijo, solo cinco
+    evidence: la mesa de la cocina mide seis palmos; para el hijo, solo cinco
     explanation: 同一張桌子，爸爸要量六次，Santiago 只要五次，可見他的手很大。如果手很小，次數會更多；如果和爸爸一樣大，次數就會相同。

@@ -25,7 +25,7 @@ paragraphs:
       zh: 可以把履歷交到我們巴塞隆納辦公室的櫃台。
   - - es: ¿Es usted el director?
       zh: 您就是總經理嗎？
-    - es: La reunión es los lunes, el café está en el segundo armario y sus gafas están en su cabeza, como siempre.
+    - es: La reunión es los lunes, el café está en el segundo armario y lleva usted las gafas en la cabeza, como siempre.
       zh: 會議在每個星期一，咖啡在第二個櫃子裡，您的眼鏡跟平常一樣，就在您頭上。
   - - es: ¿Es muy urgente?
       zh: 事情很緊急嗎？
@@ -34,7 +34,7 @@ paragraphs:
   - - es: Un cordial saludo,
       zh: 敬祝順心
     - es: Dolores Ferrer
-      zh: 朵洛蕾絲・費雷爾
+      zh: 朵洛蕾絲．費雷爾
 explanation: 這是一封不太一樣的自動回覆：一般人會寫哪天回來上班，Dolores 卻是退休，不回來了。她用四個問句把來信的人分類，連離不開她的總經理也照顧到了。讀這類信件時，先找到符合自己情況的問句，再看緊接著的指示。
 learningPoints:
   - "**estar jubilado**、**estar jubilada** 是「已經退休」。"
@@ -71,5 +71,5 @@ questions:
     distractors:
       - No tiene una nueva secretaria.
       - No puede trabajar los lunes.
-    evidence: el café está en el segundo armario y sus gafas están en su cabeza, como siempre
+    evidence: el café está en el segundo armario y lleva usted las gafas en la cabeza, como siempre
     explanation: Dolores 得告訴他咖啡和眼鏡在哪裡，可見他常找不到東西。他已經有新祕書 Inés；星期一是開會的日子，不是不能上班。

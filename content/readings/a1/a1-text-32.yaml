@@ -8,7 +8,7 @@ paragraphs:
   - - es: "Estimados señores:"
       zh: 敬啟者：
   - - es: Soy cliente de su tintorería del centro de Oviedo y escribo porque hay un error.
-      zh: 我是貴乾洗店奧維耶多市中心門市的顧客，來信是因為有件事弄錯了。
+      zh: 我是你們奧維耶多市中心那家乾洗店的顧客，來信是因為有件事弄錯了。
     - es: Tengo en casa una bolsa con mi nombre, pero dentro no está mi traje azul.
       zh: 我家裡有一個寫著我名字的袋子，裡面卻不是我的藍色西裝。
     - es: Hay un uniforme de bombero.
@@ -31,9 +31,9 @@ paragraphs:
     - es: Allí pueden recoger también el uniforme.
       zh: 你們也可以順便在那裡取回制服。
   - - es: Atentamente,
-      zh: 謹此
+      zh: 敬祝順心
     - es: Félix Menéndez
-      zh: 菲利克斯・梅嫩德斯
+      zh: 菲利克斯．梅嫩德斯
 explanation: 快要結婚的 Félix 從乾洗店拿到別人的消防員制服，於是寫信請店家處理。向商家反映問題的信通常分三步：說明自己是誰、描述問題、提出請求。信裡的兩個問句就是他的兩項請求，全文用 ustedes，語氣客氣而明確。
 learningPoints:
   - 正式書信以 **Estimados señores** 開頭，以 **Atentamente** 結尾。

@@ -17,8 +17,8 @@ paragraphs:
       zh: 艾娃和巴布羅是生物學家，他們想知道山貓一共有多少隻。
     - es: No es fácil, porque estos animales descansan de día entre las plantas.
       zh: 這並不容易，因為這種動物白天都在草木叢中休息。
-    - es: Por eso tienen treinta cámaras en el bosque.
-      zh: 所以他們在森林裡架了三十台相機。
+    - es: Por eso los dos biólogos tienen treinta cámaras en el bosque.
+      zh: 所以兩位生物學家在森林裡架了三十台相機。
     - es: «Las manchas de cada lince son diferentes; son como su pasaporte», explica Eva.
       zh: 艾娃解釋：「每隻山貓的斑點都不一樣，就像牠的護照。」
   - - es: Este mes tienen doscientas fotos.

@@ -5,7 +5,7 @@ topic: media
 titleEs: Radio Abuela, todos los días a las ocho
 titleZh: 每天八點的「奶奶電台」
 paragraphs:
-  - - es: Hoy quiero hablar en el blog de mi programa de radio favorito.
+  - - es: Hoy, en el blog, quiero hablar de mi programa de radio favorito.
       zh: 今天我想在部落格聊聊我最喜歡的廣播節目。
     - es: "Bueno, no es un programa de verdad: son los mensajes de voz de mi abuela Beatriz."
       zh: 好吧，那其實不是真的節目，而是我奶奶貝雅特麗絲的語音訊息。

@@ -15,7 +15,7 @@ paragraphs:
       zh: 我找的不是專業模特兒，而是各個年齡層的街坊鄰居。
     - es: Me gustan mucho las narices grandes y los bigotes.
       zh: 我特別喜歡大鼻子和八字鬍。
-    - es: No necesitas tocar un instrumento.
+    - es: No necesitas saber tocar un instrumento.
       zh: 你不需要會演奏樂器。
   - - es: Puedes venir a mi taller los sábados de octubre por la mañana.
       zh: 十月的每個星期六上午，都可以到我的工作室來。

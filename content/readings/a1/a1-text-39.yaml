@@ -5,7 +5,7 @@ topic: society
 titleEs: Cómo decir adiós en cuatro pasos
 titleZh: 說再見的四個步驟
 paragraphs:
-  - - es: ¿Cenas en casa de unos amigos españoles y quieres salir a las doce?
+  - - es: ¿Cenas en casa de unos amigos españoles y quieres irte a las doce?
       zh: 你在西班牙朋友家吃晚餐，打算十二點離開嗎？
     - es: Clara, profesora de español en Cuenca, tiene estas instrucciones para sus alumnos.
       zh: 在昆卡教西班牙文的克拉拉，為學生準備了這份指南。
@@ -31,8 +31,8 @@ paragraphs:
       zh: 太好了！
     - es: ¿Tu móvil está todavía en el sofá?
       zh: 手機還在沙發上？
-    - es: Entonces necesitas repetir los cuatro pasos.
-      zh: 那你得把這四個步驟再走一遍。
+    - es: Entonces repites los cuatro pasos.
+      zh: 那就把這四個步驟再走一遍。
 explanation: 這篇短文模仿使用說明書的寫法，打趣西班牙人漫長的道別：從表示想走到真正出門，常常還要聊上好一陣子。親友道別時，女性之間或男女之間常親兩下臉頰，男性之間則多半握手或擁抱。讀步驟說明時，可以靠序數和時間掌握先後順序。
 learningPoints:
   - 聚會中拉長語氣說 **bueno**，常常是在暗示「差不多該走了」。

@@ -6,7 +6,7 @@ titleEs: Venezolana aquí, canaria allí
 titleZh: 在這裡是委內瑞拉人，在那裡是加那利人
 paragraphs:
   - - es: «¿De dónde eres?» es una pregunta fácil, pero no para Sonia Hernández.
-      zh: 「你是哪裡人？」是個簡單的問題，對索妮雅・埃爾南德斯來說卻不是。
+      zh: 「你是哪裡人？」是個簡單的問題，對索妮雅．埃爾南德斯來說卻不是。
     - es: Esta farmacéutica de cuarenta años es de Caracas, pero sus cuatro abuelos son de Tenerife.
       zh: 這位四十歲的藥師來自卡拉卡斯，可是她的祖父母和外祖父母都是特內里費島人。
     - es: Ahora ella vive en la isla y tiene dos pasaportes.
@@ -40,7 +40,7 @@ grammarNotes:
     note: 「**es de** Caracas」、「**son de** Tenerife」：ser de 說明出身地，不一定是現在住的地方。
 questions:
   - id: a1-text-41-q1
-    prompt: ¿Qué dice el texto de Sonia?
+    prompt: ¿Qué dice el texto sobre Sonia?
     answer: Tiene dos nacionalidades.
     distractors:
       - Trabaja ahora en Caracas.

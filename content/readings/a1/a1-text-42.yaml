@@ -7,7 +7,7 @@ titleZh: 寫了上千封情書的蘿莎
 paragraphs:
   - - es: Rosa Camacho nace en 1938 en un pueblo de pescadores de Huelva.
       spoken: Rosa Camacho nace en mil novecientos treinta y ocho en un pueblo de pescadores de Huelva.
-      zh: 蘿莎・卡馬喬 1938 年出生在韋爾瓦省的一個漁村。
+      zh: 蘿莎．卡馬喬 1938 年出生在韋爾瓦省的一個漁村。
     - es: Allí los hombres pasan meses lejos de casa y muchas mujeres no saben escribir.
       zh: 村裡的男人一離家就是好幾個月，而許多女人都不會寫字。
     - es: Rosa, la hija del maestro, sí sabe.

@@ -8,7 +8,7 @@ paragraphs:
   - - es: Es verde, es larga y tiene muchos pelos.
       zh: 它綠綠的、長長的，還長了很多毛。
     - es: Se llama borraja y en muchos mercados de España no existe, pero en Zaragoza es la reina de las verduras.
-      zh: 它叫琉璃苣，在西班牙很多市場根本找不到，在薩拉戈薩卻是蔬菜之后。
+      zh: 它叫琉璃苣，在西班牙很多市場根本找不到，在薩拉戈薩卻是蔬菜中的女王。
   - - es: Patricia prepara diez kilos al día en su restaurante.
       zh: 派翠西亞的餐廳每天要煮十公斤。
     - es: «Limpiar la borraja es mucho trabajo, y después tienes las manos negras», explica.
@@ -44,7 +44,7 @@ questions:
       - Es muy típica de Sevilla.
       - Está en todos los mercados.
     evidence: en Zaragoza es la reina de las verduras
-    explanation: 「蔬菜之后」表示它在薩拉戈薩非常受歡迎。Gabriel 在塞維亞買不到它，西班牙很多市場也沒有賣。
+    explanation: 「蔬菜中的女王」表示它在薩拉戈薩非常受歡迎。Gabriel 在塞維亞買不到它，西班牙很多市場也沒有賣。
   - id: a1-text-45-q2
     prompt: ¿Cómo es el plato de Patricia?
     answer: Es un plato sin carne.

@@ -28,7 +28,7 @@ paragraphs:
   - - es: Muchas gracias y perdón,
       zh: 非常感謝，也很抱歉
     - es: Claudia Vidal
-      zh: 克勞蒂亞・維達爾
+      zh: 克勞蒂亞．維達爾
 explanation: 一位媽媽寫信向老師坦承：兒子那份不及格的報告其實是她代寫的。西班牙的成績採十分制，五分及格，所以 un cuatro 就是不及格。塔拉戈納曾是羅馬帝國的重要城市，留有許多古蹟。家長對老師通常直呼名字，即使用 usted 也一樣。
 learningPoints:
   - "**nota** 在學校是「成績」；**sacar buenas notas** 是「成績好」。"
@@ -42,7 +42,7 @@ grammarNotes:
     note: 「la **autora** del trabajo」、「soy **arquitecta**」：指女性時，-or 結尾的名詞加 -a，-o 結尾的改成 -a。
 questions:
   - id: a1-text-47-q1
-    prompt: ¿Qué dice el correo de Marc?
+    prompt: ¿Qué dice el correo sobre Marc?
     answer: Es un buen estudiante.
     distractors:
       - Tiene cinco años.

@@ -55,10 +55,10 @@ questions:
     evidence: No necesitas estudios, pero sí un año de experiencia con la máquina de coser.
     explanation: 應徵者要有使用縫紉機的經驗，也就是要會縫紉。啟事說學歷不拘；唱歌的是表演團體，不是助理。
   - id: a1-text-48-q3
-    prompt: ¿Por qué habla el anuncio de Joaquín?
-    answer: Porque quiere conocer los secretos del taller.
+    prompt: Según el anuncio, ¿por qué hace Joaquín muchas preguntas?
+    answer: Porque quiere saber cómo son los disfraces.
     distractors:
-      - Porque hace las entrevistas con Virginia.
+      - Porque prepara las entrevistas con Virginia.
       - Porque busca otro camarero para el Carnaval.
     evidence: ¡Cuidado, canta en otro grupo!
     explanation: Joaquín 是別團的人，問東問西是想打聽服裝的祕密，所以啟事才要大家小心。面試只由 Virginia 主持；啟事沒說酒吧要徵人。

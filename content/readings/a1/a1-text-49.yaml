@@ -33,7 +33,7 @@ learningPoints:
   - "**discutir** 在日常生活中多半是「爭吵」，不只是「討論」。"
 grammarNotes:
   - grammarId: gustar
-    note: 「**A Yolanda le gustan** el mar y el deporte」：喜歡的人前面要加 a，le 也不能省略；喜歡的事物有兩樣，所以用 gustan。
+    note: 「**A Yolanda le gustan** el mar y el deporte」：指明是「誰」喜歡時，人名前面要加 a，le 也不能省略；喜歡的事物有兩樣，所以用 gustan。
   - grammarId: purpose-para-infinitive
     note: 「**Para no discutir** los domingos」：說「為了不要……」時，no 放在 para 和原形動詞之間。
   - grammarId: present-ir
