@@ -8,9 +8,9 @@ paragraphs:
   - - es: Aviso para los vecinos y para el cartero
       zh: 給各位鄰居和郵差的啟事
   - - es: Me llamo Rubén Otero Castro y vivo en el segundo piso desde septiembre.
-      zh: 我叫魯本．奧特羅．卡斯楚，從九月起住在二樓。
+      zh: 我叫魯本．奧特羅．卡斯楚，從九月起住在二樓（台灣的三樓）。
     - es: En el quinto vive don Rubén Castro Otero.
-      zh: 五樓住的則是魯本．卡斯楚．奧特羅先生。
+      zh: 五樓（台灣的六樓）住的則是魯本．卡斯楚．奧特羅先生。
     - es: Los dos nacimos en Vigo y los dos llevamos barba, pero no somos de la misma familia.
       zh: 我們倆都在維戈出生，也都留著鬍子，但我們不是一家人。
     - es: Yo tengo veinticuatro años y estudio Enfermería; él tiene ochenta y fue capitán de barco.

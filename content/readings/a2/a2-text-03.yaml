@@ -54,7 +54,7 @@ grammarNotes:
     note: 「me duelen **el** cuello y **los** hombros」：me 已經表明是誰的身體，所以身體部位用定冠詞，不用 mi。
 questions:
   - id: a2-text-03-q1
-    prompt: ¿Qué es lo que más le molesta a Lorenzo?
+    prompt: Según Lorenzo, ¿cuál es su mayor problema?
     answer: Que la gente siempre le dice lo mismo.
     distractors:
       - Que su cama es demasiado corta para él.

@@ -6,7 +6,7 @@ titleEs: Consulta especial para osos de peluche
 titleZh: 玩具熊特別門診
 paragraphs:
   - - es: Centro de salud Las Cigüeñas, Salamanca
-      zh: 薩拉曼卡「白鸛」健康中心
+      zh: 薩拉曼卡「白鸛」衛生所
     - es: Aviso a las familias
       zh: 給家長的通知
   - - es: ¿Su hijo llora cuando ve una bata blanca?
@@ -31,11 +31,11 @@ paragraphs:
       zh: 重要事項：當天我們不會幫任何孩子打疫苗。
     - es: Pueden prometérselo a sus hijos con toda tranquilidad.
       zh: 各位可以放心向孩子保證。
-explanation: 健康中心邀請孩子帶玩偶來「看病」，透過角色扮演減少他們對醫生的恐懼。centro de salud 是西班牙公立醫療體系的基層診所，看家庭醫師、小兒科或打疫苗都在這裡。注意加了引號的 enfermo：引號提醒你，這個「病人」不是真的病人。
+explanation: 衛生所邀請孩子帶玩偶來「看病」，透過角色扮演減少他們對醫生的恐懼。centro de salud 是西班牙公立醫療體系的基層診所，看家庭醫師、小兒科或打疫苗都在這裡。注意加了引號的 enfermo：引號提醒你，這個「病人」不是真的病人。
 learningPoints:
   - "**consulta** 是「門診、診間」；**pedir cita** 是「預約掛號」。"
   - "「量體溫」是 **tomar la temperatura**；「打疫苗」是 **poner una vacuna**。"
-  - "**tarjeta sanitaria** 是在西班牙看公立醫療用的卡，相當於台灣的健保卡。"
+  - "**tarjeta sanitaria** 是在西班牙公立醫療院所看病用的卡，相當於台灣的健保卡。"
   - "**no hace falta** 加原形動詞，表示「不需要」，並不是禁止。"
 grammarNotes:
   - grammarId: gustar-type-verbs

@@ -65,7 +65,7 @@ questions:
     evidence: ahora me gusta ser de dos sitios
     explanation: 她現在很喜歡同時屬於兩個地方。難過是以前的事；她說話是道地的馬德里口音，沒有外國腔。
   - id: a2-text-21-q3
-    prompt: ¿Qué dice el texto del hombre de la Puerta del Sol?
+    prompt: ¿Qué dice el texto sobre el hombre de la Puerta del Sol?
     answer: Que conoce muy poco la ciudad.
     distractors:
       - Que ha perdido su equipaje.

@@ -32,7 +32,7 @@ paragraphs:
     - es: Nuestro voluntario Daniel le leyó el periódico todas las tardes durante un mes, y ahora Botón lo sigue a todas partes.
       zh: 我們的志工丹尼爾連續一個月每天下午念報紙給牠聽，現在他走到哪裡，「鈕扣」就跟到哪裡。
   - - es: ¿Te pareces a alguno?
-      zh: 你跟哪一隻很像嗎？
+      zh: 有沒有哪一隻跟你很像？
     - es: Ven cualquier sábado por la mañana y pregunta por Clara.
       zh: 歡迎在任何一個星期六的上午過來找克拉拉。
     - es: Antes de adoptar, hay que contestar unas preguntas y dar tres paseos con el perro.
@@ -71,7 +71,7 @@ questions:
     evidence: Necesita una persona activa y con sentido del humor.
     explanation: 「火花」需要好動的主人，又不喜歡獨處，所以在家工作的運動愛好者最合適。主人整天不在，牠會無聊；牠誰都喜歡，也沒辦法看家。
   - id: a2-text-24-q3
-    prompt: ¿Qué dice el cartel de Botón?
+    prompt: ¿Qué dice el cartel sobre Botón?
     answer: Que necesita tiempo para hacer amigos.
     distractors:
       - Que se lleva mal con un voluntario.

@@ -18,7 +18,7 @@ paragraphs:
     - es: "Además, tienes que saber guardar un secreto: los vecinos siempre preguntan quién manda las rosas, y nosotros nunca lo decimos."
       zh: 此外，你必須懂得保密：街坊鄰居總愛打聽玫瑰是誰送的，而我們從來不透露。
   - - es: Ofrecemos contrato fijo, de martes a sábado y solo por las mañanas.
-      zh: 我們提供不定期契約，星期二到星期六上班，只上早班。
+      zh: 我們提供正職（不定期契約），星期二到星期六上班，只上早班。
     - es: El sueldo es de novecientos cincuenta euros al mes, y la tienda te compra dos pares de zapatillas al año.
       zh: 月薪九百五十歐元，店裡每年還會買兩雙運動鞋給你。
     - es: La primera semana, Pedro va a ir contigo para enseñarte los caminos más cortos y los nombres de todos los perros.

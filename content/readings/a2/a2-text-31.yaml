@@ -15,7 +15,7 @@ paragraphs:
       zh: 真的非常抱歉。
     - es: Por suerte, su dirección de correo está en la etiqueta.
       zh: 幸好，行李吊牌上有您的電子郵件地址。
-  - - es: Cuando la he abierto en el hostal, he encontrado un vestido largo, unos zapatos de fiesta y un regalo «para los novios».
+  - - es: Cuando he abierto la maleta en el hostal, he encontrado un vestido largo, unos zapatos de fiesta y un regalo «para los novios».
       zh: 我在旅館打開箱子時，看到一件長禮服、一雙宴會鞋，還有一份寫著「給新人」的禮物。
     - es: Si usted tiene la mía, ya ha visto mis botas viejas, mi saco de dormir y ocho pares de calcetines.
       zh: 如果我的箱子在您那裡，您想必已經看到我的舊靴子、睡袋和八雙襪子了。

@@ -6,7 +6,7 @@ titleEs: Una receta con cuatro patas
 titleZh: 四隻腳的處方
 paragraphs:
   - - es: Aurora Cebrián, médica de familia en Albacete, repetía todos los días el mismo consejo.
-      zh: 奧蘿拉．塞布里安是阿爾瓦塞特的家庭醫師，她以前每天都重複同一句叮嚀。
+      zh: 奧蘿拉．塞布里安是阿爾巴塞特的家庭醫師，她以前每天都重複同一句叮嚀。
     - es: «Tiene usted que andar más», les decía a sus pacientes.
       zh: 「您得多走路。」她總是這樣對病人說。
     - es: Todos contestaban que sí, pero luego hacía frío, llovía o había fútbol en la tele.
@@ -26,7 +26,7 @@ paragraphs:
     - es: Pero Canela era una perra de veinte kilos con muchas ganas de pasear.
       zh: 其實「肉桂」是一隻二十公斤重、非常想出門散步的母狗。
     - es: Hoy Mateo todavía toma una pastilla para la tensión, pero ya no le duele nada y duerme ocho horas.
-      zh: 如今馬特奧仍然在吃一顆降血壓的藥，但身上已經哪裡都不痛了，而且能睡足八小時。
+      zh: 如今馬特奧仍然在吃降血壓的藥，但身上已經哪裡都不痛了，而且能睡足八小時。
   - - es: Ya han participado sesenta pacientes, y la idea solo tiene un problema.
       zh: 至今已有六十位病人參加，而這個點子只有一個問題。
     - es: Muchos se han llevado su «medicina» a casa para siempre, y en el refugio ya casi no quedan perros.

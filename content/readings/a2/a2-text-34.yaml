@@ -34,7 +34,7 @@ paragraphs:
     - es: Los bocadillos los llevas tú.
       zh: 三明治就由你來背。
   - - es: Muchos besos,
-      zh: 獻上許多親吻
+      zh: 親你好多下
     - es: Ramón
       zh: 拉蒙
 explanation: 拉蒙從賞狼之旅寄明信片給妹妹，自嘲錯過了最關鍵的一刻，卻也有意外的收穫。薩莫拉省的庫雷布拉山區（sierra de la Culebra）是觀察伊比利狼的知名地點。閱讀時請留意動詞的人稱，分清楚哪些是全團的經歷，哪些只屬於他自己。

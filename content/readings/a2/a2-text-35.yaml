@@ -12,7 +12,7 @@ paragraphs:
     - es: El martes publicaron ustedes dos noticias en la misma página y se equivocaron con las fotos.
       zh: 星期二，貴報在同一版刊登了兩則新聞，卻把照片放錯了。
     - es: La mía salió debajo del titular «Un vecino de Murcia gana dos millones en la lotería».
-      zh: 我的照片出現在「莫夫西亞居民中了兩百萬彩券」這個標題底下。
+      zh: 我的照片出現在「莫夕亞居民買彩券中了兩百萬」這個標題底下。
     - es: Ese vecino se llama Salvador y no lo conozco.
       zh: 那位居民叫薩爾瓦多，我並不認識他。
     - es: Yo soy el de la otra noticia, la del limón de dos kilos.
@@ -35,7 +35,7 @@ paragraphs:
       zh: 謹此致意
     - es: Esteban Nicolás
       zh: 艾斯特班．尼可拉斯
-explanation: 這是一封讀者寫給報社的信：兩則新聞的照片放反了，種出大檸檬的艾斯特班被當成彩券得主。要求更正的信通常先說明錯誤，再描述造成的影響，最後提出請求。莫夫西亞（Murcia）是西班牙重要的檸檬產區。
+explanation: 這是一封讀者寫給報社的信：兩則新聞的照片放反了，種出大檸檬的艾斯特班被當成彩券得主。要求更正的信通常先說明錯誤，再描述造成的影響，最後提出請求。莫夕亞（Murcia）是西班牙重要的檸檬產區。
 learningPoints:
   - 媒體相關字彙：**noticia**（一則新聞）、**titular**（標題）、**publicar**（刊登）、**emisora**（電台）。
   - "**equivocarse** 是「弄錯」，「錯誤」則是 **error**。"

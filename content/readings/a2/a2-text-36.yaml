@@ -8,7 +8,7 @@ paragraphs:
   - - es: Aviso del Centro de Estudios de la Ría
       zh: 海灣研究中心公告
   - - es: El tres de marzo dejamos en la ría de Pontevedra quinientos barquitos de madera de color naranja.
-      zh: 三月三日，我們在蓬特韋德拉海灣放了五百艘橘色的小木船。
+      zh: 三月三日，我們在朋特維德拉海灣放了五百艘橘色的小木船。
     - es: Parecen juguetes, pero son parte de un experimento.
       zh: 它們看起來像玩具，其實是一項實驗的一部分。
     - es: Como no tienen motor ni vela, viajan por el agua igual que una botella o una bolsa.

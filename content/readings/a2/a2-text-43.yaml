@@ -48,7 +48,7 @@ grammarNotes:
     note: 「**Ven** a probar un viernes」、「**Trae** una camisa vieja」：招募啟事用 tú 的命令式拉近距離；ven 是 venir 的不規則形式。
 questions:
   - id: a2-text-43-q1
-    prompt: ¿Qué dice el anuncio de las personas bajas?
+    prompt: ¿Qué dice el anuncio sobre las personas bajas?
     answer: Que no se ven, pero son necesarias.
     distractors:
       - Que suben siempre al segundo piso.

@@ -53,7 +53,7 @@ grammarNotes:
 questions:
   - id: a2-text-47-q1
     prompt: ¿Por qué escribe la directora este aviso?
-    answer: Porque algunos padres han hecho la tarea de sus hijos.
+    answer: Porque algunos trabajos los han hecho los padres.
     distractors:
       - Porque algunos alumnos han usado el móvil en clase.
       - Porque algunos niños se acuestan demasiado tarde.

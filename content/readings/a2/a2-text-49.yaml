@@ -11,7 +11,7 @@ paragraphs:
       zh: 繼西洋棋和跳舞之後，十月我嘗試了許多特魯埃爾人最愛的消遣：上山採菇。
     - es: Lo más difícil fue encontrar profesor.
       zh: 最困難的是找到老師。
-    - es: Aquí un amigo te presta dinero o te deja el coche, pero nunca te dice dónde las coge.
+    - es: Aquí un amigo te presta dinero o te deja el coche, pero nunca te dice dónde coge las setas.
       zh: 在這裡，朋友肯借你錢、借你車，卻絕不會告訴你他的菇是在哪裡採的。
     - es: Al final, mi vecina Amparo aceptó llevarme, pero tuve que dejar el móvil en casa para no guardar el camino en el mapa.
       zh: 最後，鄰居安帕蘿答應帶我去，但我得把手機留在家裡，免得我把路線存進地圖。
@@ -57,11 +57,11 @@ grammarNotes:
 questions:
   - id: a2-text-49-q1
     prompt: ¿Por qué fue difícil encontrar profesor?
-    answer: Porque nadie quiere enseñar sus lugares.
+    answer: Porque los mejores sitios son un secreto.
     distractors:
       - Porque poca gente tiene esa afición.
       - Porque todos piden dinero por las clases.
-    evidence: nunca te dice dónde las coge
+    evidence: nunca te dice dónde coge las setas
     explanation: 大家都不肯透露自己採菇的地點。採菇是當地許多人最愛的消遣，並不冷門；提到錢是說朋友連錢都肯借，和學費無關。
   - id: a2-text-49-q2
     prompt: ¿Cómo eran casi todas las setas que encontró Óscar?

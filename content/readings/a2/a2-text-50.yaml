@@ -17,7 +17,7 @@ paragraphs:
       zh: 在此向您道歉。
     - es: El otro cliente, un señor de Lugo, me llamó ayer, y ya se imagina usted por qué.
       zh: 另一位客人是來自盧戈的先生，他昨天打了電話給我，原因您想必猜得到。
-  - - es: Me dice que ha perdido el tique, pero no lo necesita, porque con su foto es suficiente.
+  - - es: Me dice usted que ha perdido el tique, pero no lo necesita, porque con su foto es suficiente.
       zh: 您說收據弄丟了，不過用不著，有您的照片就夠了。
     - es: Puedo ofrecerle dos soluciones.
       zh: 我可以提供兩種解決辦法。
