@@ -43,8 +43,8 @@ paragraphs:
       zh: 上個月有人介紹我一間更新的公寓，房租一樣，而且大樓管理員會代收垃圾。
     - es: Contesté que tenía poca luz.
       zh: 我回說那裡採光不好。
-    - es: Consuelo, que ha visto las fotos y sus enormes ventanales, todavía se está riendo.
-      zh: 孔蘇埃洛看過照片，也看到了那一扇扇大窗，到現在還笑個不停。
+    - es: Consuelo, que ha visto en las fotos los enormes ventanales, todavía se está riendo.
+      zh: 孔蘇埃洛在照片上看過那一扇扇大窗，到現在還笑個不停。
 explanation: 這是一篇第一人稱的專欄：一位自認孤僻的西班牙人，因為在台北等垃圾車而重新認識自己。西班牙人通常把垃圾丟進街上的大型垃圾箱（contenedor），不必和鄰居一起等。作者大量使用自嘲與反話，例如「名聲全毀了」其實是說自己開始關心別人；結尾也要讀出言外之意。
 learningPoints:
   - "**presumir de** 是「以……自豪、炫耀」，後面可接名詞、形容詞或原形動詞。"
@@ -82,5 +82,5 @@ questions:
     distractors:
       - el piso nuevo es más oscuro que el actual.
       - le incomoda tener que saludar a un portero.
-    evidence: Consuelo, que ha visto las fotos y sus enormes ventanales, todavía se está riendo.
+    evidence: Consuelo, que ha visto en las fotos los enormes ventanales, todavía se está riendo.
     explanation: 新公寓有大片窗戶，「採光不好」顯然是藉口；搬過去就不必等垃圾車，他捨不得的是和鄰居的來往。文中提到管理員只是因為他會代收垃圾，沒說作者怕跟他打招呼。

@@ -73,7 +73,7 @@ questions:
     prompt: ¿Qué se dice del pago de novecientos euros?
     answer: Que podría evitarse si se obtiene una ayuda.
     distractors:
-      - Que será necesario se elija la opción que se elija.
+      - Que será necesario con cualquiera de las opciones.
       - Que deberá hacerse de una vez tras la votación.
     evidence: a no ser que nos concedan la subvención que acabo de solicitar
     explanation: 如果補助通過，就不必分攤這筆錢。第一個方案不會增加預算，所以不是無論如何都得付；寶拉也說可以安排分期。

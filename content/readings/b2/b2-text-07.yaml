@@ -2,81 +2,79 @@ id: b2-text-07
 level: B2
 type: notice
 topic: education
-titleEs: Lo que aprendió el jefe de estudios sentado en un pupitre
-titleZh: 教務主任坐在課桌前學到的事
+titleEs: ¿Le quedó a usted una asignatura?
+titleZh: 您當年是不是只差一科？
 paragraphs:
-  - - es: Circular a las familias del Instituto Fuente del Tejo, Oviedo
-      zh: 奧維耶多紫杉泉中學致家長通知
-  - - es: El pasado trimestre, los delegados de bachillerato se quejaron de que el ritmo de trabajo era insoportable.
-      zh: 上學期，高中部的班代表們抱怨課業步調讓人吃不消。
-    - es: Nuestro jefe de estudios, don Fernando Cueto, les respondió que todo era cuestión de organizarse y, para demostrarlo, se ofreció a vivir una semana como un alumno más, con deberes y exámenes incluidos.
-      zh: 本校教務主任費南多．奎托先生回答，一切只是時間管理的問題；為了證明這一點，他自願當一個星期的普通學生，作業和考試一樣不少。
-    - es: El miércoles le llamaron la atención por bostezar, el jueves copió una traducción de Latín y el viernes suspendió Historia, asignatura que él mismo impartió durante años.
-      zh: 星期三他因為打呵欠被糾正，星期四抄了別人的拉丁文翻譯，星期五歷史考不及格，而這門課他自己還教過好幾年。
-  - - es: En su informe señala que ningún profesor exige demasiado por separado; el problema es que cada uno ignora lo que han mandado los demás.
-      zh: 他在報告中指出，個別來看，沒有哪位老師要求過多；問題在於每位老師都不知道別人出了什麼功課。
-    - es: Añade que había olvidado lo agotador que resulta pasar seis horas sentado, escuchando y pidiendo permiso para todo.
-      zh: 他還提到，自己早已忘了連坐六個小時聽講、做什麼都得先請示，有多麼累人。
-    - es: Analizadas sus conclusiones, el consejo escolar ha aprobado las siguientes medidas, que entrarán en vigor en febrero.
-      zh: 校務會議研議他的結論後，通過下列措施，自二月起實施。
-  - - es: "Primera: las tareas y las pruebas se anotarán en un calendario común, a fin de que ningún grupo tenga más de tres exámenes por semana."
-      zh: 第一：作業與測驗一律登記在共用的行事曆上，使各班每週的考試不超過三場。
-    - es: Este límite no afecta a las recuperaciones, puesto que no se presenta a ellas toda la clase.
-      zh: 補考不受此限，因為並非全班都要參加。
-  - - es: "Segunda: no se publicarán deberes en el aula virtual una vez finalizada la jornada."
-      zh: 第二：放學後不得在線上教學平台發布作業。
-    - es: Asimismo, el plazo de entrega de los trabajos terminará a las nueve de la noche, y no a las doce, ya que se ha comprobado que casi todo el mundo, incluido el señor Cueto, los envía en el último minuto, a costa de su descanso.
-      zh: 此外，報告的繳交期限將由午夜十二點改為晚上九點，因為事實證明，包括奎托主任在內，幾乎所有人都拖到最後一分鐘才送出，犧牲了休息時間。
-  - - es: "Tercera: entre clase y clase habrá cinco minutos para estirar las piernas, que no podrán emplearse en «terminar una cosita»."
-      zh: 第三：每兩堂課之間有五分鐘可以活動筋骨，不得用來「再講一點點就好」。
-  - - es: Algunas familias nos han transmitido su temor de que baje el nivel justo antes de la prueba de acceso a la universidad.
-      zh: 部分家長向我們表示，擔心學生的程度在大學入學考試前夕下滑。
-    - es: Queremos aclarar que tanto el temario como los criterios de calificación seguirán siendo los mismos.
-      zh: 我們要澄清，課程範圍與評分標準都維持不變。
-    - es: No se trata de esforzarse menos, sino de repartir mejor el esfuerzo.
-      zh: 重點不是少用功，而是把力氣分配得更好。
-    - es: En junio revisaremos los resultados y decidiremos si las medidas se mantienen.
-      zh: 我們將在六月檢討成效，再決定是否繼續實施。
-    - es: Hasta entonces, el pupitre del señor Cueto queda a disposición de cualquier padre o madre que desee repetir el experimento.
-      zh: 在那之前，奎托主任的課桌開放給任何想親自重做這項實驗的家長使用。
+  - - es: Aviso a los antiguos alumnos del Instituto Fuente del Tejo, Oviedo
+      zh: 奧維耶多紫杉泉中學致歷屆校友通知
+  - - es: El curso pasado, al ordenar el archivo, nos dimos cuenta de que ciento cuarenta personas habían abandonado el centro a una sola asignatura de terminar el bachillerato.
+      zh: 上個學年整理檔案時，我們發現有一百四十人離開本校時，只差一科就能高中畢業。
+    - es: Una de ellas resultó ser Fernando Cueto, que lleva quince años al frente de nuestra cafetería y le sirve el desayuno cada mañana a la profesora que lo suspendió.
+      zh: 其中一位竟然是費南多．奎托；他經營本校的餐飲部已經十五年，每天早上都替當年把他當掉的老師端上早餐。
+    - es: Se matriculó a escondidas, aprobó Filosofía en mayo y solo entonces les confesó a sus hijas, a las que tanto había insistido en que estudiaran, dónde pasaba las tardes.
+      zh: 他偷偷註冊，五月通過了哲學考試，這才向一直被他叮嚀要用功的女兒們坦白，自己傍晚都去了哪裡。
+  - - es: Analizado su caso, el consejo escolar ha aprobado un plan para los ciento treinta y nueve restantes, que entrará en vigor en septiembre.
+      zh: 校務會議研議他的案例後，為其餘一百三十九人通過了一項方案，自九月起實施。
+    - es: Como los planes de estudios han cambiado varias veces, cada expediente se revisará por separado antes de indicarle al interesado qué debe cursar.
+      zh: 由於課綱已經修改過好幾次，我們會先個別審查學籍資料，再告知當事人需要修哪些課。
+    - es: Las clases se impartirán a partir de las siete de la tarde y quedarán grabadas, a fin de que puedan seguirlas quienes trabajen a turnos.
+      zh: 課程從晚上七點開始，並會錄影保存，讓需要輪班的人也跟得上。
+    - es: Los exámenes, en cambio, serán siempre presenciales.
+      zh: 考試則一律須到校應試。
+  - - es: Varios de los afectados nos han contestado que ya tienen trabajo y que el título no les hace ninguna falta.
+      zh: 有幾位當事人回覆說，他們已經有工作，完全不需要這張文憑。
+    - es: Sin embargo, todos recordaban la nota exacta que sacaron, y más de uno sigue soñando que llega tarde a aquel examen.
+      zh: 然而，他們個個都記得自己當年究竟考了幾分，還有不只一位至今仍會夢見那場考試遲到。
+    - es: Otros preguntan si, en atención a su edad, no podríamos corregir con algo más de generosidad.
+      zh: 另一些人則問，看在他們年紀的分上，批改時能不能寬鬆一點。
+    - es: La respuesta es que tendrán todas las tutorías que necesiten, pero los criterios de calificación serán los mismos que para los demás.
+      zh: 我們的答覆是：個別輔導要多少有多少，但評分標準和其他學生一樣。
+    - es: Nadie espera veinte años para que le regalen un aprobado.
+      zh: 沒有人等了二十年，是為了等一個別人奉送的及格。
+  - - es: Las solicitudes se presentarán en secretaría antes de que termine junio.
+      zh: 申請書請於六月底前送交本校行政辦公室。
+    - es: No se publicará ninguna lista con los nombres de los admitidos, ya que algunos tienen hijos en el centro y prefieren darles la noticia personalmente.
+      zh: 本校不會公布錄取名單，因為有些人的孩子就在本校就讀，他們希望親口告訴孩子這個消息。
+    - es: Quien todavía tenga dudas puede consultarlas en la cafetería, donde Fernando ha colgado su título entre la lista de precios y el extintor.
+      zh: 還有疑問的人可以到餐飲部請教費南多，他已經把畢業證書掛在價目表和滅火器之間了。
   - - es: Rebeca Valdés, directora
       zh: 校長 蕾貝卡．巴爾德斯
-explanation: 校長發給家長的通知，結構是「緣由、措施、回應疑慮」。文體正式，卻用一本正經的口吻講教務主任的糗事，產生幽默的效果。西班牙的 bachillerato 是義務教育之後的兩年，相當於台灣的高二、高三，在校成績會計入大學入學分數。
+explanation: 一所中學邀請當年只差一科而沒畢業的校友回來完成學業，通知的結構是「緣由、辦法、回應疑慮、報名方式」。西班牙的 bachillerato 是義務教育之後的兩年，相當於台灣的高二、高三，成年人可以透過夜間或遠距課程修讀。校長沒有直接反駁「不需要文憑」的說法，她的看法要從 sin embargo 之後的細節推論。
 learningPoints:
-  - "**llamar la atención a alguien** 除了「引起注意」，也常指「糾正、訓斥」，本文是後者。"
-  - 校園用語：**impartir una asignatura**（講授一門課）、**temario**（課程或考試範圍）、**recuperación**（補考）。
+  - "**quedarle a alguien una asignatura** 是「有一科沒過」：Me ha quedado Filosofía。"
+  - "**suspender** 的主詞是學生時指「考不及格」，主詞是老師時指「把某人當掉」。"
+  - 校園用語：**matricularse**（註冊）、**cursar**（修課）、**impartir**（授課）、**expediente**（學籍與成績紀錄）、**tutoría**（個別輔導）。
   - "**entrar en vigor** 指法規或措施「生效」。"
-  - "**ignorar** 在本文是「不知道」，不是「故意不理會」。"
-  - "**a costa de** 是「以……為代價」。"
+  - "**presencial** 是「須親自到場的」，相對的說法是 a distancia（遠距）。"
 grammarNotes:
   - grammarId: participle-constructions
-    note: 「**Analizadas** sus conclusiones」：過去分詞放在句首，表示先完成的動作，性數與 conclusiones 一致。
+    note: 「**Analizado** su caso」：過去分詞放在句首，表示先完成的動作，性數與 caso 一致。
   - grammarId: purpose-formal
-    note: 「**a fin de que** ningún grupo **tenga** más de tres exámenes」：para que 的正式說法，同樣接虛擬式。
+    note: 「**a fin de que puedan** seguirlas quienes trabajen a turnos」：para que 的正式說法，同樣接虛擬式。
   - grammarId: que-vs-de-que
-    note: 「se quejaron **de que** el ritmo de trabajo era insoportable」：quejarse 要搭配 de，接子句時也不能省略。
+    note: 「nos dimos cuenta **de que** ciento cuarenta personas habían abandonado el centro」：darse cuenta 要搭配 de，接子句時也不能省略。
 questions:
   - id: b2-text-07-q1
-    prompt: ¿Con qué intención se hizo alumno el jefe de estudios?
-    answer: Para probar que bastaba con planificarse bien.
+    prompt: ¿Qué facilidad se ofrece a quienes tienen un horario laboral variable?
+    answer: Ver las clases en otro momento.
     distractors:
-      - Para evaluar cómo explicaban sus compañeros.
-      - Para averiguar quiénes copiaban los deberes.
-    evidence: les respondió que todo era cuestión de organizarse y, para demostrarlo, se ofreció a vivir una semana como un alumno más
-    explanation: 他原本想證明只要安排好時間就應付得來。文中沒說他要評鑑同事的教學；抄作業的反而是他自己。
+      - Examinarse sin acudir al instituto.
+      - Cambiarse a un grupo de mañana.
+    evidence: quedarán grabadas, a fin de que puedan seguirlas quienes trabajen a turnos
+    explanation: 課程會錄影，輪班的人可以另外找時間看。presenciales 表示考試一律要到校；課程從晚上七點開始，通知沒有提到上午的班級。
   - id: b2-text-07-q2
-    prompt: Según el informe, el exceso de trabajo se debe a…
-    answer: la falta de coordinación entre los docentes.
+    prompt: ¿Qué da a entender la directora sobre quienes dicen no necesitar el título?
+    answer: Que aquel suspenso les pesa más de lo que admiten.
     distractors:
-      - la dureza de unos cuantos profesores.
-      - la excesiva extensión de los programas oficiales.
-    evidence: el problema es que cada uno ignora lo que han mandado los demás
-    explanation: 老師們不知道彼此出了多少功課，也就是缺乏協調。報告明說沒有哪位老師要求過多，也沒有把問題歸咎於課程範圍。
+      - Que con él conseguirían un empleo mejor pagado.
+      - Que suspendieron por haber llegado tarde al examen.
+    evidence: todos recordaban la nota exacta que sacaron, y más de uno sigue soñando que llega tarde a aquel examen
+    explanation: 他們嘴上說不需要，卻還記得分數、還會夢見那場考試，可見一直耿耿於懷。通知沒有談到換工作或加薪；遲到只是夢裡的情節，不是當年不及格的原因。
   - id: b2-text-07-q3
-    prompt: ¿Qué responde la directora a las familias preocupadas?
-    answer: Que el grado de exigencia no va a variar.
+    prompt: ¿Qué responde el instituto a quienes piden que se tenga en cuenta su edad?
+    answer: Que recibirán apoyo, pero no se les exigirá menos.
     distractors:
-      - Que los cambios no se aplicarán hasta junio.
-      - Que se corregirá con mayor flexibilidad.
-    evidence: tanto el temario como los criterios de calificación seguirán siendo los mismos
-    explanation: 課程範圍和評分標準都不變，所以要求不會降低，批改也不會放寬。新措施二月就上路，六月是檢討成效的時間。
+      - Que se valorará su experiencia al ponerles la nota.
+      - Que harán el mismo examen, pero tendrán más tiempo.
+    evidence: tendrán todas las tutorías que necesiten, pero los criterios de calificación serán los mismos que para los demás
+    explanation: 學校願意提供個別輔導，但評分標準不變，所以不會因為人生經歷而加分。通知也沒有提到延長考試時間。

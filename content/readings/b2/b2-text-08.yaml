@@ -30,7 +30,7 @@ paragraphs:
   - - es: Después de perder a su mejor cliente por haber tardado un mes en darle un presupuesto, cambiaron de sistema.
       zh: 後來因為一份報價拖了一個月，丟掉了最好的客戶，他們才改變做法。
     - es: Ahora eligen cada dos años a un coordinador, que resuelve los asuntos diarios sin consultar a nadie y sin cobrar un euro más.
-      zh: 現在他們每兩年選出一位協調人，日常事務由他決定，不必徵詢任何人，薪水也一毛不多。
+      zh: 現在他們每兩年選出一位協調人，日常事務由他決定，不必徵詢任何人，也不多領一毛錢。
     - es: La asamblea se reserva para los sueldos, las contrataciones y las grandes inversiones.
       zh: 大會則只處理薪資、聘僱和重大投資。
   - - es: Seis años después, el taller factura un veinte por ciento más y ha incorporado a dos aprendices.

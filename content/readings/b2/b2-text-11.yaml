@@ -37,11 +37,11 @@ paragraphs:
       zh: 闔上行李箱之前，請先想像自己拖著它爬二十分鐘的上坡。
   - - es: Las cancelaciones son gratuitas si se comunican con diez días de antelación; pasado ese plazo, se perderá la señal, a no ser que otra persona ocupe la plaza.
       zh: 於出發十天前通知取消者不收費用；逾期則不退訂金，除非有其他人遞補名額。
-  - - es: Si ha leído hasta aquí y todavía le apetece venir, es usted de los nuestros.
-      zh: 如果您讀到這裡還想來，那您就是我們的同路人。
-    - es: Verá acantilados, bosques y puertos diminutos que desde la autovía ni se adivinan.
-      zh: 您會看到懸崖、森林和小巧的漁港，這些在快速道路上連影子都瞧不見。
-    - es: Pase y pregunte por Clara, que ha hecho el trayecto cuarenta veces y sigue pidiendo ventanilla.
+  - - es: Si han leído hasta aquí y todavía les apetece venir, son ustedes de los nuestros.
+      zh: 如果各位讀到這裡還想來，那就和我們志同道合了。
+    - es: Verán acantilados, bosques y puertos diminutos que desde la autovía ni se adivinan.
+      zh: 各位會看到懸崖、森林和小巧的漁港，這些在快速道路上連影子都瞧不見。
+    - es: Pasen y pregunten por Clara, que ha hecho el trayecto cuarenta veces y sigue pidiendo ventanilla.
       zh: 請進來找克拉拉，這條路線她已經搭過四十次，到現在還是指定要坐窗邊。
 explanation: 旅行社貼在門口的公告，一反廣告的慣例，先把行程的缺點說清楚。西班牙北部沿海有一條窄軌鐵路連接阿斯圖里亞斯與加利西亞，速度很慢，風景卻很美；這一帶多雨，素有「綠色西班牙」之稱。閱讀時要從玩笑話中找出實際的規定：費用包含什麼、什麼情況會取消、何時可以退費。
 learningPoints:

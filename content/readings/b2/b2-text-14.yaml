@@ -27,7 +27,7 @@ paragraphs:
       zh: 我的羊已經五年沒被攻擊過了。
   - - es: Dice usted en su escrito que ama la naturaleza y que había venido precisamente con la esperanza de fotografiar lobos.
       zh: 您在申訴書裡說自己熱愛大自然，這次正是抱著拍到狼的希望而來。
-    - es: Pues bien, esos perros son la razón de que aquí ya nadie hable de acabar con ellos.
+    - es: Pues bien, esos perros son la razón de que aquí ya nadie hable de acabar con el lobo.
       zh: 那麼我得告訴您，這裡之所以不再有人說要消滅狼，就是因為有這些狗。
     - es: Y mis ovejas, al comerse la hierba seca y el matorral, ayudan a que no arda en verano el paisaje que tanto admira.
       zh: 而我的羊吃掉乾草和灌木，也讓您如此欣賞的風景比較不會在夏天燒起來。
@@ -36,7 +36,7 @@ paragraphs:
     - es: Ya he encargado unos carteles para el comienzo del sendero.
       zh: 我已經訂做了幾面告示牌，要立在步道的入口。
     - es: Por si vuelve a encontrarse con un rebaño, le adelanto lo que dirán.
-      zh: 為了以防您再遇上羊群，我先把內容告訴您。
+      zh: 怕您哪天又遇上羊群，我先把內容告訴您。
     - es: Hay que rodearlo a buena distancia, en lugar de atravesarlo, sin correr y sin levantar el bastón.
       zh: 要遠遠地繞過去，不要從中間穿越，不要跑，也不要舉起登山杖。
     - es: Los perros ladrarán, que es su oficio, pero suelen tumbarse en cuanto comprueban que uno se aleja.
@@ -80,7 +80,7 @@ questions:
     distractors:
       - Que los fotógrafos molestan a los animales salvajes.
       - Que los excursionistas aumentan el riesgo de incendio.
-    evidence: esos perros son la razón de que aquí ya nadie hable de acabar con ellos
+    evidence: esos perros son la razón de que aquí ya nadie hable de acabar con el lobo
     explanation: 有了獒犬，當地人不再想消滅狼，等於也保護了加布列爾喜愛的動物。她沒有指責攝影的人；提到火災是為了說明羊吃草的好處，與登山客無關。
   - id: b2-text-14-q3
     prompt: ¿Qué medida ha tomado Blanca a raíz de la queja?

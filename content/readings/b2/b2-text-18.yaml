@@ -6,7 +6,7 @@ titleEs: Cuarenta años de cuentas en una maleta
 titleZh: 皮箱裡的四十年帳本
 paragraphs:
   - - es: "Estimada profesora Diana Ezquerro:"
-      zh: 迪安娜・埃斯克羅教授，您好：
+      zh: 迪安娜．埃斯克羅教授，您好：
   - - es: El martes la oí lamentar en la radio que los historiadores supieran tanto de los presupuestos del Estado y tan poco de los de las familias.
       zh: 星期二我在廣播裡聽到您感嘆，歷史學家對國家的預算瞭若指掌，對家庭的收支卻所知甚少。
     - es: Pues bien, creo que tengo algo que puede interesarle.
@@ -19,7 +19,7 @@ paragraphs:
       spoken: En mil novecientos setenta y siete, cuando los precios subieron alrededor de un veinticinco por ciento, la ternera fue desapareciendo de sus listas y las sardinas ocuparon su lugar.
       zh: 1977 年物價漲了大約百分之二十五，牛肉漸漸從她的清單上消失，由沙丁魚取而代之。
     - es: Ese año, en cuanto mi abuelo cobraba, ella corría a comprar aceite y jabón para varios meses.
-      zh: 那一年，外公一領到薪水，她就趕著去買好幾個月份的油和肥皂。
+      zh: 那一年，外公一領到薪水，她就趕著去買夠用好幾個月的油和肥皂。
     - es: «El dinero encoge; el jabón, no», anotó al margen.
       zh: 她在頁邊寫道：「錢會縮水，肥皂不會。」
     - es: También registraba lo que le prestaban las vecinas a fin de mes y lo que ella les prestaba a su vez, una especie de banco de escalera que funcionó durante décadas sin intereses y sin una sola deuda pendiente.
@@ -45,7 +45,7 @@ paragraphs:
     - es: Atentamente,
       zh: 謹此致意
     - es: Mónica Sáenz
-      zh: 莫妮卡・薩恩斯
+      zh: 莫妮卡．薩恩斯
 explanation: 莫妮卡寫信給一位大學教授，想捐出外婆四十年的家庭帳本。帳本記錄了西班牙 1970 年代的高通膨，也藏著一個祕密。信中始終沒有直接說出謎底，讀者要把付款停止的時間、總金額和外公的態度三條線索連起來，這正是 B2 閱讀常考的推論能力。
 learningPoints:
   - "**a plazos** 是「分期付款」；一次付清是 **al contado**。"
@@ -68,7 +68,7 @@ questions:
       - Guardaba el sueldo hasta final de mes.
       - Fabricaba en casa lo que antes compraba.
     evidence: en cuanto mi abuelo cobraba, ella corría a comprar aceite y jabón para varios meses
-    explanation: 薪水一到手，她就先買好幾個月份的油和肥皂，也就是提前採買必需品。她認為錢會縮水，所以不會把薪水留到月底；肥皂是買來的，不是自己做的。
+    explanation: 薪水一到手，她就先買下夠用好幾個月的油和肥皂，也就是提前採買必需品。她認為錢會縮水，所以不會把薪水留到月底；肥皂是買來的，不是自己做的。
   - id: b2-text-18-q2
     prompt: ¿Qué se deduce del correo sobre don Prudencio?
     answer: Que fue un invento para ahorrar a escondidas.

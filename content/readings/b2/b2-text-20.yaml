@@ -6,7 +6,7 @@ titleEs: El santo que guardaba la correspondencia
 titleZh: 替人保管信件的聖人
 paragraphs:
   - - es: Cuando Ángela Barrantes tumbó la imagen de san Antonio sobre la mesa de su taller de Cáceres, oyó que algo se deslizaba en su interior.
-      zh: 安荷拉・巴蘭特斯在卡塞雷斯的工作室裡，把聖安東尼的雕像放倒在桌上時，聽見裡面有東西滑動。
+      zh: 安荷拉．巴蘭特斯在卡塞雷斯的工作室裡，把聖安東尼的雕像放倒在桌上時，聽見裡面有東西滑動。
     - es: La restauradora temió que fuera un nido de ratones, pero lo que extrajo fueron más de doscientos papelitos cuidadosamente doblados.
       zh: 這位修復師原本擔心是老鼠窩，沒想到取出來的是兩百多張仔細摺好的小紙條。
     - es: Durante casi un siglo, los vecinos de un pueblo de la sierra los habían ido introduciendo por una grieta de la espalda sin que ningún párroco se enterara.
@@ -22,7 +22,7 @@ paragraphs:
   - - es: El hallazgo dividió al pueblo.
       zh: 這項發現讓村民意見分歧。
     - es: Álvaro Pulido, profesor de Historia jubilado, propuso que los mensajes se depositaran en un archivo.
-      zh: 退休的歷史老師阿爾瓦羅・普利多提議把這些紙條交給檔案館。
+      zh: 退休的歷史老師阿爾瓦羅．普利多提議把這些紙條交給檔案館。
     - es: «De la fe de los obispos lo sabemos todo; de la de los pastores y las criadas, casi nada», argumentaba.
       zh: 他的理由是：「主教的信仰我們一清二楚；牧羊人和女傭的信仰，我們卻幾乎一無所知。」
     - es: El cura, en cambio, sostenía que una oración es una carta privada, aunque su destinatario lleve ocho siglos muerto.
@@ -38,7 +38,7 @@ paragraphs:
   - - es: El santo regresó a su altar en junio, con los colores recuperados y todo su correo dentro.
       zh: 六月，聖像回到了祭壇上，色彩恢復如初，所有信件也都還在裡面。
     - es: En su informe, la restauradora detalla que eliminó los insectos, reforzó la base y reconstruyó dos dedos.
-      zh: 修復師在報告中詳細寫道，她除了蟲、加固了底座，還重做了兩根手指。
+      zh: 修復師在報告中詳細寫道，她清除了蛀蟲、加固了底座，還重做了兩根手指。
     - es: En cuanto a la grieta, recomienda no taparla «para favorecer la ventilación de la madera».
       zh: 至於那道裂縫，她建議不要封起來，「以利木材通風」。
     - es: Cuando se le pregunta si esa es la verdadera razón, sonríe y cambia de tema.

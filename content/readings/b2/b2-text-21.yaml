@@ -10,7 +10,7 @@ paragraphs:
   - - es: Usted no me conoce, pero yo sé qué número calza y cuándo le toca ir al dentista.
       zh: 您不認識我，我卻知道您穿幾號鞋、什麼時候該去看牙醫。
     - es: "No se asuste: me llamo Víctor Cebrián López, igual que usted, y nuestras direcciones electrónicas solo se diferencian en un guion que la mitad de sus conocidos olvida."
-      zh: 請別害怕：我和您一樣叫維克多・塞布里安・羅培茲，而我們的電子郵件地址只差一個連字號，您認識的人有一半都會漏打。
+      zh: 請別害怕：我和您一樣叫維克多．塞布里安．羅培茲，而我們的電子郵件地址只差一個連字號，您認識的人有一半都會漏打。
     - es: Llevo seis años recibiendo mensajes suyos, mejor dicho, para usted, y hasta ayer no había dado con su dirección correcta.
       zh: 六年來我一直收到您的信，應該說，是寫給您的信，直到昨天我才找到您正確的地址。
   - - es: Al principio los borraba, pero confieso que acabé siguiéndolos como quien sigue una serie.
@@ -32,7 +32,7 @@ paragraphs:
     - es: Debajo venía copiado el suyo, y no debería haberlo leído, lo sé.
       zh: 您的原信就附在下面，我知道我不該看的。
     - es: Decía usted que estaba harto de no saber qué contestar cuando le preguntan de dónde es, y que daría cualquier cosa por entrar en un bar y que le sirvieran el café sin tener que pedirlo.
-      zh: 您在信裡說，每次被問到是哪裡人都不知怎麼回答，實在受夠了；還說只要能走進一間酒吧，不必開口就有人端上咖啡，您什麼都願意換。
+      zh: 您在信裡說，每次被問到是哪裡人都不知怎麼回答，實在受夠了；還說只要能走進一間酒吧，不必開口就有人端上咖啡，要您拿什麼來換都願意。
     - es: A mí eso me ocurre todas las mañanas, y nunca se me había pasado por la cabeza que alguien pudiera envidiarlo.
       zh: 這種事我每天早上都會遇到，卻從來沒想過竟然會有人羨慕。
   - - es: Le reenvío, con mis disculpas, todo lo que conservo.

@@ -34,7 +34,7 @@ paragraphs:
     - es: Ellas, por supuesto, pueden seguir merendando juntas los jueves.
       zh: 當然，她們兩位還是可以照常在星期四一起喝下午茶。
   - - es: Por último, el hecho de que nos lo tomemos con humor no significa que no nos duela.
-      zh: 最後，我們用幽默面對，並不表示我們不痛。
+      zh: 最後，我們用幽默面對，並不表示我們不難過。
     - es: Muchos habéis dejado de llamar por miedo a meter la pata, y ese silencio es lo que más nos pesa.
       zh: 你們很多人怕說錯話，就不再打電話來，而這種沉默才最讓我們難受。
     - es: Preferimos mil veces una pregunta torpe, sobre todo los domingos por la tarde, que se hacen larguísimos.

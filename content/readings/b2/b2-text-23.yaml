@@ -6,7 +6,7 @@ titleEs: El agotador oficio de no moverse
 titleZh: 一動也不動的累人工作
 paragraphs:
   - - es: Elena Hernansanz tiene cincuenta y dos años y, probablemente, la espalda más dibujada de Soria.
-      zh: 艾蓮娜・埃爾南桑斯五十二歲，她的背大概是全索里亞被畫過最多次的。
+      zh: 艾蓮娜．埃爾南桑斯五十二歲，她的背大概是全索里亞被畫過最多次的。
     - es: Tres tardes por semana se sube a una tarima, deja el albornoz en una silla y se queda inmóvil ante quince estudiantes de dibujo.
       zh: 每星期有三個下午，她會站上平台，把浴袍擱在椅子上，在十五名素描學生面前靜止不動。
     - es: «Mi cuñado dice que cobro por no hacer nada», comenta, «así que un día lo reté a probar, y aguantó cuatro minutos».

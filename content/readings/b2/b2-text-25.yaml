@@ -8,11 +8,11 @@ paragraphs:
   - - es: "Estimado don Alfonso:"
       zh: 阿豐索先生，您好：
   - - es: Soy Elisa Latorre, productora de azafrán en el valle del Jiloca, en Teruel, y le escribo para felicitarlo por un milagro.
-      zh: 我是艾莉莎・拉托雷，在特魯埃爾的希洛卡河谷種番紅花，寫這封信是要恭喜您創造了一項奇蹟。
+      zh: 我是艾莉莎．拉托雷，在特魯埃爾的希洛卡河谷種番紅花，寫這封信是要恭喜您創造了一項奇蹟。
     - es: Hace tres años me compró usted diez gramos, que dan para unas cuatrocientas raciones, y no ha vuelto a hacerme ningún pedido.
       zh: 三年前您向我買了十公克，大約夠做四百份，之後就再也沒有訂過貨。
     - es: No obstante, su carta sigue ofreciendo un «arroz meloso con azafrán de Elisa Latorre», del que, según ha declarado a una revista, sirve treinta platos diarios.
-      zh: 然而，貴店的菜單上至今仍有「艾莉莎・拉托雷番紅花燉飯」，而且據您向雜誌表示，每天賣出三十盤。
+      zh: 然而，貴店的菜單上至今仍有「艾莉莎．拉托雷番紅花燉飯」，而且據您向雜誌表示，每天賣出三十盤。
   - - es: Intrigada, el sábado reservé mesa a nombre de mi marido y lo pedí.
       zh: 我實在好奇，星期六便用我先生的名字訂了位，點了這道菜。
     - es: El grano estaba en su punto y el caldo era excelente, pero aquel amarillo chillón no lo ha producido jamás una flor de mi campo.
@@ -42,7 +42,7 @@ paragraphs:
     - es: Atentamente,
       zh: 謹此致意
     - es: Elisa Latorre
-      zh: 艾莉莎・拉托雷
+      zh: 艾莉莎．拉托雷
 explanation: 一位番紅花農發現餐廳冒用她的名字，實際上卻用色素做菜，於是寫信給主廚。信的開頭說是「恭喜」，其實是反諷：把第一段的數字算一算就會明白。特魯埃爾省的希洛卡河谷是西班牙傳統的番紅花產區，採收與摘取花絲至今仍靠手工。
 learningPoints:
   - "**dar para** 表示「（分量）足夠做……」：Esta paella da para seis。"
@@ -71,7 +71,7 @@ questions:
     answer: Comprobar que el plato dañaba el prestigio de su producto.
     distractors:
       - Notar que el arroz dejaba un sabor demasiado amargo.
-      - Que una clienta la reconociera y le pidiera explicaciones.
+      - Tener que dar explicaciones a una clienta que la reconoció.
     evidence: Lo peor fue oír a la señora de al lado decirle a su acompañante que no entendía por qué tenía tanta fama el azafrán de Teruel.
     explanation: 客人吃了色素做的燉飯，便覺得特魯埃爾的番紅花名不副實，這最讓她難受。微苦是真品的特色，那盤飯並沒有；那位太太是對自己的同伴說話，沒有認出她。
   - id: b2-text-25-q3

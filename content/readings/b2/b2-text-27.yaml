@@ -6,7 +6,7 @@ titleEs: La directora que volvió al pupitre
 titleZh: 坐回課桌前的校長
 paragraphs:
   - - es: A Dolores Afonso la echaron de clase un miércoles por hablar con su compañera de mesa.
-      zh: 某個星期三，多蘿蕾絲・阿豐索因為和隔壁同學講話，被趕出了教室。
+      zh: 某個星期三，多蘿蕾絲．阿豐索因為和隔壁同學講話，被趕出了教室。
     - es: El incidente no tendría mayor interés si no fuera porque Dolores tiene cincuenta y ocho años y dirige el instituto, un centro público del norte de Tenerife.
       zh: 這件事本來沒什麼好說的，只不過多蘿蕾絲今年五十八歲，而且正是這所位於特內里費島北部的公立中學的校長。
     - es: Harta de oír en las reuniones que los adolescentes ya no son capaces de concentrarse, había decidido pasar una semana como una alumna más de tercero de secundaria.

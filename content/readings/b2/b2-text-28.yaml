@@ -3,28 +3,28 @@ level: B2
 type: other
 topic: work
 titleEs: Adela Cobo, la mujer a la que se le acababan los oficios
-titleZh: 阿德拉・科沃：做一行、沒一行的女人
+titleZh: 阿德拉．科沃：做一行、沒一行的女人
 paragraphs:
   - - es: Adela Cobo, nacida en Santander en 1951, trabajó durante medio siglo sin que ningún jefe tuviera una sola queja de ella.
       spoken: Adela Cobo, nacida en Santander en mil novecientos cincuenta y uno, trabajó durante medio siglo sin que ningún jefe tuviera una sola queja de ella.
-      zh: 阿德拉・科沃 1951 年生於桑坦德，工作了半個世紀，沒有任何一位老闆對她有過半句怨言。
+      zh: 阿德拉．科沃 1951 年生於桑坦德，工作了半個世紀，沒有任何一位老闆對她有過半句怨言。
     - es: Aun así, se quedó en paro cuatro veces, y siempre por el mismo motivo.
       zh: 即使如此，她還是失業了四次，而且原因都一樣。
     - es: «A otros se les mueren las plantas; a mí se me morían las profesiones», suele decir.
       zh: 她常說：「別人是養什麼植物死什麼，我是做哪一行，哪一行就沒了。」
   - - es: A los dieciséis años entró de telefonista en un hotel del Sardinero, donde conectaba las llamadas a mano hasta que instalaron una centralita automática.
-      zh: 十六歲時，她進入薩迪內羅海灘區的一家飯店當接線生，用手轉接電話，直到飯店裝了自動總機為止。
+      zh: 十六歲時，她進入薩迪內羅海灘區的一家飯店當接線生，以人工轉接電話，直到飯店裝了自動總機為止。
     - es: Se hizo entonces mecanógrafa, convencida de que siempre habría cartas que pasar a máquina, y llegó a ser la más rápida de una compañía naviera.
       zh: 於是她改當打字員，深信永遠都會有信需要打字，後來還成為一家船運公司裡速度最快的一位。
     - es: Cuando los directivos aprendieron a usar el ordenador, invirtió la indemnización en una tienda de revelado de fotos.
       zh: 等主管們學會用電腦，她便把資遣費拿去開了一家相片沖印店。
     - es: Al ver venir las cámaras digitales, quiso adelantarse por una vez a los acontecimientos y transformó el local en un videoclub.
-      zh: 眼看數位相機就要來了，她想總該搶先一步一次，便把店面改成了影片出租店。
+      zh: 眼看數位相機就要來了，她心想這回總該搶先一步，便把店面改成了影片出租店。
   - - es: Lo cerró en 2009, en plena crisis, con cincuenta y ocho años y un currículum que parecía el catálogo de un museo.
       spoken: Lo cerró en dos mil nueve, en plena crisis, con cincuenta y ocho años y un currículum que parecía el catálogo de un museo.
       zh: 2009 年經濟危機正嚴重時，她把店收了，那年她五十八歲，履歷看起來就像博物館的館藏目錄。
     - es: En la oficina de empleo la atendió un orientador novato, Héctor Ruiloba, al que advirtió que no sabía hacer nada que siguiera existiendo.
-      zh: 在就業服務站接待她的是新手輔導員艾克托・魯伊洛巴，她先聲明自己會做的事，沒有一樣還存在。
+      zh: 在就業服務站接待她的是新手輔導員艾克托．魯伊洛巴，她先聲明自己會做的事，沒有一樣還存在。
     - es: Él, en lugar de preguntarle qué máquinas manejaba, quiso saber por qué volvían sus clientes.
       zh: 他沒有問她會操作哪些機器，反而想知道她的客人為什麼會一再上門。
     - es: Adela contó que en el hotel adivinaba el humor de un huésped por la voz, y que en el videoclub acertaba con la película solo con ver cómo cerraba cada uno el paraguas.

@@ -10,7 +10,7 @@ paragraphs:
   - - es: Ayer, cuando me anunciaste delante de todos que me pasabas al equipo de competición, me quedé tan cortado que solo supe darte las gracias.
       zh: 昨天你當著大家的面宣布要把我調到競賽隊，我一時愣住，只說得出謝謝。
     - es: Lo he consultado con la almohada y, aunque te parezca un desagradecido, quiero pedirte que me dejes seguir remando con los principiantes, por cuarto año consecutivo.
-      zh: 我想了一個晚上，就算你會覺得我不知好歹，我還是想請你讓我繼續跟初學者一起划船，連續第四年。
+      zh: 我想了一個晚上，就算你會覺得我不知好歹，我還是想請你讓我連續第四年留在初學者這一組划船。
   - - es: No es que me asusten los madrugones ni que me duela nada; es que me conozco.
       zh: 不是我怕早起，也不是哪裡痛；而是我太了解自己了。
     - es: Empecé a correr para despejarme y, al cabo de un año, pesaba los macarrones y me ponía de mal humor si el reloj marcaba tres segundos de más.
@@ -34,7 +34,7 @@ paragraphs:
     - es: Cuenta conmigo para conducir la furgoneta, cargar el material o preparar los bocadillos, con tal de que no haya un cronómetro de por medio.
       zh: 開廂型車、搬器材、準備三明治都可以找我，只要別扯上碼錶就好。
     - es: En cuanto a mi plaza, yo que tú se la ofrecería a Maite, la chica que se sienta detrás de mí.
-      zh: 至於我的名額，我要是你，就會給坐在我後面的那個女生麥特。
+      zh: 至於我的名額，我要是你，就會給坐在我後面的那個女生麥黛。
     - es: Se muere de ganas, pero jamás se atreverá a pedírtelo.
       zh: 她想參加想得不得了，卻絕對不敢向你開口。
   - - es: Tómate esto como un elogio, porque lo es.
@@ -83,4 +83,4 @@ questions:
       - A controlar los tiempos del equipo.
       - A convencer a una compañera indecisa.
     evidence: Cuenta conmigo para conducir la furgoneta, cargar el material o preparar los bocadillos
-    explanation: 開車、搬器材、準備食物都是後勤工作。他唯一不想碰的就是碼錶；麥特本來就很想參加，不需要說服，他只是建議教練去邀請她。
+    explanation: 開車、搬器材、準備食物都是後勤工作。他唯一不想碰的就是碼錶；麥黛本來就很想參加，不需要說服，他只是建議教練去邀請她。

@@ -38,7 +38,7 @@ paragraphs:
     - es: Le hemos dado la razón y, de paso, le hemos medido los pies; lleva toda la vida con el derecho apretado.
       zh: 我們承認他說得對，還順便替他量了腳；原來他的右腳已經被擠了一輩子。
   - - es: Ernesto y Julia Prieto
-      zh: 埃內斯托・普列托與胡莉亞・普列托
+      zh: 埃內斯托．普列托與胡莉亞．普列托
 explanation: 一家老鞋店公告新的銷售辦法：鞋子可以單隻買，也可以左右腳搭配不同尺碼。公告先說明緣由，再列出適用範圍、剩餘鞋子的處理方式和退換貨規定。這類條款常用簡單未來式表示規定，閱讀時要留意 quedan excluidos、siempre que、salvo que 帶出的限制與例外。
 learningPoints:
   - "**suelto** 指不成套、不成包的「散賣的、單個的」；**por unidades** 是「以單件計」。鞋子的尺碼通常說 **número**。"

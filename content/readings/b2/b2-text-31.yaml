@@ -34,7 +34,7 @@ paragraphs:
   - - es: No pretendo afirmar que antes se viajara mejor.
       zh: 我並不是要說從前的旅行比較好。
     - es: Dormimos una noche en el coche, nos perdimos, según supe luego, dos de los paisajes más fotografiados de la provincia y, cuando pinchamos, encendí el móvil sin el menor remordimiento.
-      zh: 我們在車上睡了一晚；事後才知道，還錯過了全省最多人拍照的其中兩處風景；而且爆胎的時候，我毫不內疚地打開了手機。
+      zh: 我們在車上睡了一晚；事後才知道，還錯過了兩處全省數一數二的拍照勝地；而且爆胎的時候，我毫不內疚地打開了手機。
     - es: Solo sospecho que, al eliminar toda posibilidad de que algo salga mal, eliminamos también la de necesitar a alguien.
       zh: 我只是懷疑，當我們排除了一切出差錯的可能，也就一併排除了需要別人的可能。
   - - es: Varios lectores me han pedido prestada la guía, y lamento no poder complacerlos.

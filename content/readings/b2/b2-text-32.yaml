@@ -12,7 +12,7 @@ paragraphs:
   - - es: Soy la señora de Jaén que el día doce la llamó llorando porque le había llegado una factura de mil novecientos euros, como si en vez de seis macetas regara todos los olivos que salen en esta postal.
       zh: 我是哈恩那位十二號哭著打電話給您的太太，當時我收到一張一千九百歐元的帳單，好像我澆的不是六個盆栽，而是這張明信片上所有的橄欖樹似的。
     - es: Antes me habían atendido cuatro compañeros suyos, y los cuatro me habían dicho que primero pagara y luego reclamara, a no ser que quisiera quedarme sin suministro.
-      zh: 在您之前，已經有四位您的同事接過我的電話，四個人都叫我先繳費再申訴，除非我想被停水。
+      zh: 在您之前，您已經有四位同事接過我的電話，四個人都叫我先繳費再申訴，除非我想被停水。
     - es: Usted fue la única que me pidió que bajara al portal y le leyera el número del contador, y esperó sin protestar lo que tardo yo en bajar tres pisos con bastón.
       zh: 只有您請我下樓到大門口，把水表的編號唸給您聽，而且我拄著拐杖走下三層樓要那麼久，您也毫無怨言地等著。
     - es: Así descubrió que me estaban cobrando el consumo de la lavandería del bajo.
@@ -32,7 +32,7 @@ paragraphs:
     - es: De modo que he presentado una contra mí misma, que ha sido admitida a trámite y será resuelta en un plazo de treinta días hábiles.
       zh: 所以我就填了一張申訴我自己，目前已經受理，將在三十個工作天內處理完畢。
   - - es: Por si me la rechazan, le mando esta postal, la más grande que tenían en el estanco, con la esperanza de que pase por muchas manos antes de llegar a las suyas.
-      zh: 為了怕申訴被駁回，我寄上這張菸草店裡最大的明信片，希望它在送到您手上之前，先經過很多人的手。
+      zh: 因為怕申訴被駁回，我寄上這張菸草店裡最大的明信片，希望它在送到您手上之前，先經過很多人的手。
     - es: Señor jefe de Yolanda, ya que la está leyendo, apunte usted un diez.
       zh: 尤蘭達的主管先生，既然您正在看，就請記上一個十分。
     - es: Y sepa que esos cuarenta minutos de llamada, que seguramente le parecerán un escándalo, son los únicos en los que su empresa no me ha hecho perder el tiempo.
@@ -40,7 +40,7 @@ paragraphs:
   - - es: Con todo mi agradecimiento,
       zh: 由衷感謝
     - es: Valeria Quesada
-      zh: 瓦蕾莉亞・克薩達
+      zh: 瓦蕾莉亞．克薩達
 explanation: 一位老太太想給幫了大忙的客服人員十分，卻因為按鍵太慢而變成一分，只好寄明信片來補救。她刻意選擇沒有信封的明信片，好讓主管也讀到。文中有許多帳單與申訴的用語，也溫和地諷刺了只看數字的客服制度。注意最後一段中途換了說話的對象，usted 從尤蘭達變成她的主管。
 learningPoints:
   - "水電帳單常用字：**factura**（帳單）、**contador**（水表、電表）、**consumo**（用量）、**suministro**（供應）。"

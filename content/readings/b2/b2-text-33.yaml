@@ -3,7 +3,7 @@ level: B2
 type: email
 topic: health
 titleEs: Consejos de un enfermo profesional
-titleZh: 職業病人的忠告
+titleZh: 專業病人的忠告
 paragraphs:
   - - es: "Estimada Eva:"
       zh: 艾娃，你好：

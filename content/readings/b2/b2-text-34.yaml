@@ -38,7 +38,7 @@ paragraphs:
     - es: Dio sombra durante ochenta sin que nadie nos escribiera para mencionarlo; dejémosle terminar su trabajo en paz.
       zh: 它替大家遮蔭八十年，從來沒有人為此寫信給我們；就讓它安安靜靜地把工作做完吧。
   - - es: Teresa Olmedo, jefa de conservación
-      zh: 保育組長　泰瑞莎・奧爾梅多
+      zh: 保育組長　泰瑞莎．奧爾梅多
 explanation: 這是一座虛構公園裡的解說告示，回應遊客對一棵枯樹的通報。告示先澄清誤會，再說明枯木的生態價值、安全措施和參觀規定。遇到 herrerillo（藍山雀）、autillo（角鴞）這類不認識的物種名稱時不必停下來，從上下文知道牠們是住在樹洞裡的動物就夠了。
 learningPoints:
   - "**en lo que va de año** 是「今年到目前為止」，也可以換成 mes、semana 或 siglo。"

@@ -41,7 +41,7 @@ paragraphs:
     - es: En nuestro caso, unos mil trescientos kilómetros por treinta dieron treinta y nueve mil, cuando la vuelta al planeta ronda los cuarenta mil.
       zh: 以我們的例子來說，大約一千三百公里乘以三十，得到三萬九千公里，而繞地球一圈大約是四萬公里。
     - es: Si vuestra cifra se aleja más, no caigáis en la tentación de retocarla; anotadla tal cual y buscad la causa.
-      zh: 如果你們的數字差得更多，千萬別忍不住去修改它；照實記下來，再找出原因。
+      zh: 如果你們的數字差得更多，千萬要忍住，別去修改它；照實記下來，再找出原因。
     - es: Es en ese momento, y no al acertar, cuando se empieza a hacer ciencia.
       zh: 科學正是從這一刻開始的，而不是從算對答案的那一刻。
 explanation: 帕爾馬一個科學社寫的實驗說明，教讀者比較兩地正午的影子，算出地球的周長。全文用 vosotros 命令式交代步驟；閱讀時除了「做什麼」，也要留意每一步附帶的理由。西班牙的官方時間比太陽的位置快上許多，所以真正的正午並不在十二點。

@@ -16,7 +16,7 @@ paragraphs:
   - - es: Para los recién llegados, aclaramos que en Taiwán los tiques oficiales llevan un número que participa en un sorteo cada dos meses.
       zh: 在此向剛來台灣的朋友說明：台灣的統一發票上有一組號碼，每兩個月開獎一次。
     - es: El sistema se implantó en los años cincuenta, no porque el Estado quisiera repartir alegría, sino porque muchos comercios ocultaban sus ventas para pagar menos impuestos.
-      zh: 這套制度在五〇年代開始實施，不是因為政府想散播歡樂，而是因為許多商家為了少繳稅而隱匿營業額。
+      zh: 這套制度在 1950 年代開始實施，不是因為政府想散播歡樂，而是因為許多商家為了少繳稅而隱匿營業額。
     - es: Al convertir cada recibo en un billete de lotería, Hacienda logró que fueran los propios clientes quienes lo exigieran, con lo que ganó millones de inspectores sin pagarles un sueldo.
       zh: 財政機關把每張收據變成彩券，讓顧客自己開口索取，等於不必付薪水就多了幾百萬名稽查員。
     - es: De ahí que sus compañeros de trabajo los miren con horror cada vez que ustedes arrugan uno y lo tiran a la papelera, como harían en cualquier bar de España.
@@ -29,9 +29,9 @@ paragraphs:
       zh: 然而，正如箱子上的告示所寫，凡是投入箱中的東西一律歸本會所有，因此恕不受理認領，就算把雨傘帶來也一樣。
   - - es: La asamblea, que se celebrará el sábado 18 de octubre a las seis, decidirá el destino del premio, una vez descontados los impuestos.
       spoken: La asamblea, que se celebrará el sábado dieciocho de octubre a las seis, decidirá el destino del premio, una vez descontados los impuestos.
-      zh: 大會訂於 10 月 18 日星期六的六點舉行，將決定獎金扣稅之後的用途。
+      zh: 大會訂於 10 月 18 日星期六下午六點舉行，將決定獎金扣稅之後的用途。
     - es: La tesorera, Belén Arroyo, propone saldar la deuda de la reforma del local y guardar el resto para imprevistos.
-      zh: 財務貝蓮．阿羅約提議還清會館整修的欠款，其餘留作不時之需。
+      zh: 財務長貝蓮．阿羅約提議還清會館整修的欠款，其餘留作不時之需。
     - es: La secretaria, Olga Ferrer, también es partidaria de devolver lo que debemos, pero dedicaría lo que sobre a rebajar las cuotas de los estudiantes.
       zh: 祕書歐爾嘉．費雷爾也贊成把欠的錢還掉，但主張用剩下的錢調降學生會員的會費。
     - es: La sugerencia de invertirlo todo en más paraguas no se someterá a votación.

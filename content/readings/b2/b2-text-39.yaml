@@ -6,7 +6,7 @@ titleEs: Un domingo contando votos con el adversario
 titleZh: 和對手一起數選票的星期天
 paragraphs:
   - - es: Cuando un policía local llamó a su puerta, en el barrio granadino del Zaidín, Sofía repasó mentalmente todo lo que podía haber hecho mal.
-      zh: 當地方警察來到格拉納達的薩伊丁區敲她家的門時，蘇菲亞在心裡把自己可能做錯的事全想了一遍。
+      zh: 蘇菲亞住在格拉納達的薩伊丁區；一名地方警察來敲門時，她在心裡把自己可能做錯的事全想了一遍。
     - es: "Era peor de lo que imaginaba: a sus veintidós años, le había tocado presidir una mesa electoral."
       zh: 結果比她想的還糟：二十二歲的她被抽中擔任投票所的主任。
   - - es: En España no son funcionarios ni voluntarios quienes reciben y cuentan los votos, sino tres vecinos por mesa, elegidos al azar.

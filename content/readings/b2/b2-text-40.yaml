@@ -41,9 +41,9 @@ paragraphs:
     - es: También ha dejado caer que hubo algo relacionado con mi carné de conducir y Santiago de Compostela.
       zh: 她還有意無意地提到，當年好像另外有件事，跟我的駕照和聖地牙哥德孔波斯特拉有關。
     - es: Ve comprándote unas botas, que esa te toca a ti.
-      zh: 你可以開始物色登山靴了，那一個輪到你去還。
+      zh: 你可以開始物色登山靴了，那個願輪到你去還。
   - - es: Un abrazo,
-      zh: 抱一個
+      zh: 給你一個擁抱
     - es: Mario
       zh: 馬力歐
 explanation: 不信教的馬力歐代替年邁的母親還願，再寫明信片告訴弟弟。蘭薩羅特島每年九月舉行痛苦聖母的 romería，人們穿著傳統服裝，從島上各地走到曼查布蘭卡，氣氛有點像台灣的進香。作者很多話不明說，例如太陽眼鏡暗示他哭了，閱讀時要聽出弦外之音。

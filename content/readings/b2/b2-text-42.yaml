@@ -67,7 +67,7 @@ questions:
     evidence: Dan por hecho que todo el mundo tiene cuadrilla
     explanation: 當地人以為每個人都有自己的朋友圈，所以沒想到要約新來的人。她明說這不是排斥外地人；文中也沒提到擔心對方很快就搬走。
   - id: b2-text-42-q2
-    prompt: ¿Qué inconveniente de las cuadrillas se menciona?
+    prompt: ¿Qué inconveniente tiene la cuadrilla para quienes ya pertenecen a ella?
     answer: Cuesta librarse de la imagen que uno tenía de joven.
     distractors:
       - Hay que esforzarse mucho para no quedarse fuera.

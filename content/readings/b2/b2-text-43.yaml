@@ -20,7 +20,7 @@ paragraphs:
     - es: Me quedé tan pálido que el hombre de los espetos me sacó una silla.
       zh: 我的臉色一下子變得慘白，烤魚串的師傅還搬了張椅子給我。
   - - es: Tú eres la única que nunca me dijo aquello de que, puestos a perder un sentido, mejor el olfato.
-      zh: 只有你從來沒對我說過那句「既然非得失去一種感官，那還不如是嗅覺」。
+      zh: 只有你從來沒對我說過那句「真要失去一種感官的話，失去嗅覺還算好的」。
     - es: La gente no se imagina lo inseguro que se vuelve uno.
       zh: 大家無法想像，一個人會因此變得多麼沒有安全感。
     - es: Desde la caída de la bici, me duchaba tres veces al día por si olía mal y me levantaba de noche a comprobar el gas.
@@ -44,7 +44,7 @@ paragraphs:
     - es: Será un placer conocerte.
       zh: 很期待認識你。
   - - es: Un beso,
-      zh: 親一個
+      zh: 祝好
     - es: Martín
       zh: 馬丁
 explanation: 馬丁因為意外失去嗅覺，在馬拉加度假時突然又聞到味道，於是寫明信片向一直陪他做嗅覺訓練的同事報喜。espeto 是馬拉加的名菜，把沙丁魚串起來插在柴火旁烤。文中沒有按時間順序交代前因，受傷的原因和兩人的關係都要從後面的段落拼湊出來。

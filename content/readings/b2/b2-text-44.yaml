@@ -22,7 +22,7 @@ paragraphs:
     - es: Ya te habrán contado cómo acabaron las fiestas del barrio y cuánto cobra una grúa en domingo.
       zh: 社區節慶最後是怎麼收場的，還有星期天叫一趟拖吊車要多少錢，想必已經有人告訴你了。
   - - es: Durante doce años creí que las cosas salían bien a pesar de ti.
-      zh: 十二年來，我一直覺得你只會扯後腿，活動辦得成都是我們的功勞。
+      zh: 十二年來，我一直以為你是在扯後腿，只不過事情照樣辦成了。
     - es: Como nunca ocurría ninguna de las desgracias que anunciabas, te tenía por un exagerado, y no se me pasó por la cabeza que no ocurrían porque tú ya te habías encargado de evitarlas.
       zh: 你預告的災難從來沒有一件成真，我就當你是小題大作，壓根沒想過，那些事沒發生，是因為你早就設法防範了。
     - es: Lo comprendí al encontrar en el almacén, cuando ya era tarde, una caja con tu letra que decía «Para cuando se vaya la luz».
@@ -40,7 +40,7 @@ paragraphs:
     - es: Tú nos dejas soñar la primera media hora sin suspirar ni una vez, y nosotros no aprobamos nada hasta haber escuchado todas tus pegas.
       zh: 前半個小時你讓我們盡情作夢，一口氣都不准嘆；而我們在聽完你所有的反對意見之前，什麼都不通過。
   - - es: Nos reunimos el jueves a las siete en el centro cívico.
-      zh: 我們星期四的七點在社區活動中心開會。
+      zh: 我們星期四晚上七點在社區活動中心開會。
     - es: Estoy segurísima de que vendrás, pero, como algo he aprendido, he previsto que digas que no y le he pedido a tu mujer que insista.
       zh: 我百分之百相信你會來，不過我總算學到了一點教訓，所以也設想過你會拒絕，已經拜託你太太繼續勸你了。
   - - es: Un abrazo,

@@ -43,7 +43,7 @@ paragraphs:
     - es: Basta con meterlos veinte minutos en el horno, hasta que el queso esté dorado.
       zh: 只要放進烤箱二十分鐘，烤到起司呈金黃色即可。
     - es: Jimena ruega que nadie los caliente en el microondas y advierte de que ella, a diferencia de la abuela Remei, puede enterarse.
-      zh: 希梅娜懇請大家不要用微波爐加熱，並且提醒各位：她和蕾梅奶奶不一樣，她是有可能知道的。
+      zh: 希梅娜懇請大家不要用微波爐加熱，並且提醒各位：她和蕾梅奶奶不一樣，她可是有辦法發現的。
   - - es: Bruno Casals, copropietario de Comidas Casals y Quispe
       zh: 卡薩爾斯與基斯佩熟食店合夥人 布魯諾．卡薩爾斯
 explanation: 熟食店老闆藉著節日預訂的公告，承認「奶奶的祖傳食譜」是編出來的，並把功勞還給真正的廚師。加泰隆尼亞人在 12 月 26 日聖斯德望節吃 canelones，傳統上用聖誕節剩下的肉做餡。公告前半是告白，最後一段才是期限、數量和加熱方式等實用資訊。

@@ -18,10 +18,10 @@ paragraphs:
   - - es: El fenómeno, frecuente en los pueblos antiguos de Andalucía, no se debe a la torpeza de los albañiles, sino a una manera distinta de entender la propiedad.
       zh: 這種現象在安達魯西亞的老村鎮很常見，原因不是泥水匠手藝差，而是當時的人對房產有另一套看法。
     - es: Las casas crecían y encogían al ritmo de quienes las habitaban.
-      zh: 房子會隨著住在裡面的人變大或縮小。
+      zh: 房子會隨著家中人口的增減而擴大或縮小。
     - es: Si a un matrimonio le nacía otro hijo y a la viuda de al lado le sobraba un cuarto, se abría una puerta, se tapiaba otra y el trato quedaba cerrado con un apretón de manos.
       zh: 如果一對夫妻又添了孩子，而隔壁的寡婦正好多一個房間，那就開一道門、封一道門，雙方握個手便算成交。
-    - es: El de Emilio le costó a su abuelo una mula.
+    - es: El cuarto de Emilio le costó a su abuelo una mula.
       zh: 艾米里歐的那個房間，是他爺爺用一頭騾子換來的。
   - - es: Los problemas surgen generaciones después, dado que muchos de aquellos acuerdos nunca se pusieron por escrito.
       zh: 問題要到幾代以後才浮現，因為當年的協議有很多從未寫成白紙黑字。
@@ -73,9 +73,9 @@ questions:
     explanation: 她讓文件照現況更正，承認房間是鄰居的，並向賣方拿回那部分的房價。打官司是律師的建議，她沒有採納；各出一半的是屋頂的維護費，不是臥室。
   - id: b2-text-46-q3
     prompt: ¿Por qué no ha aislado Beatriz la pared?
-    answer: Porque oír a su vecino sirvió para salvarlo.
+    answer: Porque poder oír a su vecino sirvió para salvarlo.
     distractors:
-      - Porque la obra le pareció demasiado cara.
+      - Porque el precio de la obra le pareció demasiado alto.
       - Porque su vecino ya no hace ruido de noche.
     evidence: no oyó la radio de las siete y llamó a urgencias
     explanation: 正因為平常聽得到隔壁的聲音，她才及時察覺異狀，救了艾米里歐一命。文中沒說估價太高；艾米里歐康復之後照樣打呼。

@@ -40,7 +40,7 @@ paragraphs:
     - es: Comprueba después lo que falta y repite la operación al cabo de unos días.
       zh: 寫完再核對漏了什麼，過幾天重做一次。
     - es: Te advierto de que la hoja quedará feísima y de que tendrás la impresión de saber menos que nunca.
-      zh: 我先提醒你，那張紙會醜得要命，你也會覺得自己從來沒有懂得這麼少過。
+      zh: 我先提醒你，那張紙會醜得要命，你還會覺得自己懂的比以往任何時候都少。
     - es: Es entonces cuando casi todos mis alumnos vuelven a los rotuladores, sin sospechar que es precisamente ese esfuerzo el que fija los recuerdos.
       zh: 我的學生幾乎都是在這個時候又回頭拿起螢光筆，卻沒想到，正是那份吃力讓記憶變得牢固。
   - - es: En cuanto a tu pregunta, sigue prestándole lo que anotes en clase, pero a condición de que te deje acompañarlo en sus paseos y os preguntéis el uno al otro.

@@ -8,7 +8,7 @@ paragraphs:
   - - es: Novena Carrera de Bicicletas Lentas de Valladolid
       zh: 第九屆瓦亞多利德自行車慢騎賽
   - - es: La peña Sin Prisa convoca, con motivo de las fiestas de septiembre, la única prueba deportiva de la ciudad en la que los fotógrafos nunca han sacado una foto movida.
-      zh: 適逢九月節慶，「不著急同樂會」將舉辦本市唯一一項從來沒讓攝影師拍糊過照片的體育競賽。
+      zh: 適逢九月節慶，「不著急同好會」將舉辦本市唯一一項從來沒讓攝影師拍糊過照片的體育競賽。
     - es: Tendrá lugar el domingo a las once, junto al Campo Grande, sobre un recorrido de veinte metros, y la ganará quien más tarde en completarlo.
       zh: 比賽訂於星期日十一點在大坎波公園旁舉行，全程二十公尺，花最多時間騎完的人獲勝。
   - - es: Podrá inscribirse cualquiera que sepa montar en bicicleta.
@@ -30,7 +30,7 @@ paragraphs:
     - es: En caso de que uno de los pavos reales del parque cruce la pista, como sucedió el año pasado, tendrá preferencia el animal y se repetirá la salida.
       zh: 萬一像去年一樣，有公園裡的孔雀穿越賽道，一律禮讓孔雀，並且重新起跑。
     - es: Las decisiones del juez, César Redondo, serán definitivas, a no ser que se demuestre que se había quedado dormido.
-      zh: 裁判塞薩爾．雷東多的判決即為最終結果，除非能證明他當時睡著了。
+      zh: 裁判塞薩爾．雷東多的判定即為最終結果，除非能證明他當時睡著了。
   - - es: La inscripción cuesta cinco euros, que se destinarán íntegramente a un programa de paseos para personas mayores que viven en residencias.
       zh: 報名費五歐元，將全數捐給一項陪安養院長輩外出散步的計畫。
     - es: El vencedor recibirá un queso de oveja curado durante dos años y una botella de gran reserva, productos que tampoco habrían llegado a nada si alguien les hubiera metido prisa.
