@@ -22,7 +22,7 @@ table:
     - ["**sí**", 是的, si, 如果]
     - ["**sé**", 我知道；ser 的命令式, se, 代名詞]
     - ["**té**", 茶, te, 代名詞]
-    - ["**dé**", dar 的命令式, de, 介系詞]
+    - ["**dé**", dar 的 usted 命令式, de, 介系詞]
     - ["**más**", 更, mas, 但是（書面語）]
 examples:
   - es: Mi **tía** **María** trabaja en una **panadería**.

@@ -11,7 +11,7 @@ points:
   - 人名，以及大多數的城市、國家和洲名，前面不加冠詞：**Carmen** vive en **España**。少數國名可加可不加，例如 (el) Perú、(los) Estados Unidos；印度則通常說 **la India**。
   - 談到某個人時，señor、señora、doctor、profesora 等稱謂前面要加定冠詞：**La señora** Ruiz no está。當面稱呼對方時則不加：Buenos días, **señora** Ruiz。中文兩種情況的說法一樣，所以特別容易弄錯。
   - 尊稱 **don**、**doña** 後面接名字，不論是談到對方還是當面稱呼，都不加冠詞：**Doña** Pilar vive en el tercero。
-  - 河流、海洋、山和群島的名稱要加定冠詞，冠詞用小寫：**el** Ebro、**los** Pirineos、**las** Canarias。河流和海洋跟著 río、mar、océano 用陽性，以 -a 結尾也一樣：**el** Guadiana。
+  - 河流、海洋和山的名稱要加定冠詞，冠詞用小寫：**el** Ebro、**los** Pirineos。群島大多也加，不過 **las** Canarias 也常直接說成 Canarias。河流和海洋跟著 río、mar、océano 用陽性，以 -a 結尾也一樣：**el** Guadiana。
   - 有些地名本身就含有冠詞，冠詞要大寫，不能省略：**La** Habana、**El** Salvador。這種大寫的 El 書寫時不和 a、de 縮合：Voy **a El** Escorial。
 table:
   columns: [類別, 冠詞, 例子]

@@ -63,7 +63,7 @@ exercises:
     explanation: doscientos euros 只是差額，空格後面的 yo 才是比較對象，所以用 **más que**；más de 後面要接數量，como 則不能和 más 構成比較。
   - id: comparison-mas-de-4
     type: choice
-    prompt: 「No he dormido más que cuatro horas.」是什麼意思？
+    prompt: «No he dormido más que cuatro horas» 是什麼意思？
     answer: 我只睡了四個小時。
     distractors: [我睡不到四個小時。, 我睡了不只四個小時。]
     explanation: no... **más que** 等於 solo，表示「只有」；「不到四個小時」是 menos de cuatro horas，「不只四個小時」則要用肯定句加 más de cuatro horas。

@@ -86,7 +86,7 @@ exercises:
     type: cloze
     prompt: Yo que tú, le ___ la verdad a Marta.
     hint: decir，簡單條件式
-    translation: 如果我是你，我會跟瑪爾塔說實話。
+    translation: 如果我是你，我會跟瑪塔說實話。
     answers: [diría]
     explanation: decir 的條件式字根是 dir-；Yo que tú 後面用第一人稱，所以是 **diría**。
   - id: conditional-simple-8

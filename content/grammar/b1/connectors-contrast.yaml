@@ -58,7 +58,7 @@ exercises:
     explanation: 在同一句裡對照兩種交通工具，用 **mientras que**；después de que 表示時間先後，o sea que 帶出推論。
   - id: connectors-contrast-4
     type: choice
-    prompt: 「Este móvil es muy barato. Sin embargo, ...」後面接哪一句最合邏輯？
+    prompt: «Este móvil es muy barato. Sin embargo...» 後面接哪一句最合邏輯？
     answer: hace unas fotos excelentes
     distractors: [cuesta muy poco dinero, tiene un precio muy bajo]
     explanation: "**sin embargo** 後面要接和預期相反的事：手機很便宜，拍照效果卻很好。「花的錢很少」和「價格很低」只是把便宜再說一次，沒有轉折。"

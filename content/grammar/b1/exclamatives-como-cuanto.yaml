@@ -93,4 +93,5 @@ exercises:
     translation: 你的眼睛好漂亮！
     answers:
       - ¡Qué ojos tan bonitos tienes!
-    explanation: 先說 **Qué** 加名詞，再用 **tan** 帶出形容詞，動詞 tienes 放在最後。
+      - ¡Qué ojos tienes tan bonitos!
+    explanation: 先說 **Qué** 加名詞，再用 **tan** 帶出形容詞，動詞 tienes 通常放在最後。

@@ -61,7 +61,7 @@ exercises:
   - id: imperative-combined-pronouns-4
     type: choice
     prompt: Señor Vidal, si ya tiene usted los documentos, ___ a la directora.
-    translation: 比達爾先生，如果您已經拿到文件，請交給主任。
+    translation: 維達爾先生，如果您已經拿到文件，請交給主任。
     answer: entrégueselos
     distractors: [entrégaselos, entrégueselas]
     explanation: usted 的命令式是 entregue，加上 se 和代替 los documentos 的 los，就是 **entrégueselos**。entrégaselos 是對 tú 說的；entrégueselas 的 las 和 documentos 的陰陽性不合。

@@ -83,7 +83,7 @@ exercises:
     type: cloze
     prompt: Marta está durmiendo. Llámala luego, no ___ ahora.
     hint: llamar，加上代名詞
-    translation: 瑪爾塔在睡覺。你晚點再打給她，現在別打給她。
+    translation: 瑪塔在睡覺。你晚點再打給她，現在別打給她。
     answers: [la llames]
     explanation: llámala 變成否定時，動詞改用虛擬式，代名詞 la 移到動詞前面：no **la llames**。
   - id: imperative-negative-8

@@ -10,14 +10,14 @@ patterns:
 points:
   - "**iba a** 加原形動詞表示「本來要」或「正要」，後面常用 pero、cuando 帶出打亂計畫的事：**Iba a** salir, pero empezó a llover（我本來要出門，可是下起雨來了）。**pensaba** 加原形動詞也表示「本來打算」。"
   - salir、irse 等動詞單用未完成過去式，也能表示動作眼看就要發生：Ya **me iba** cuando llegó el jefe（我正要走，老闆就來了）。
-  - 在商店、櫃檯或電話中，用 **quería** 代替 quiero 比較客氣：**Quería** un café, por favor（麻煩給我一杯咖啡）。形式雖然是過去式，說的卻是現在的需求。
+  - 在商店、櫃台或電話中，用 **quería** 代替 quiero 比較客氣：**Quería** un café, por favor（麻煩給我一杯咖啡）。形式雖然是過去式，說的卻是現在的需求。
   - 中文靠「想……一下」、「麻煩您」緩和語氣，西班牙文還可以靠時態。說明來意時常用 **venía a**、**llamaba para**、**buscaba**：**Venía a** recoger un paquete（我來領一下包裹）。
 table:
   columns: [情境, 較直接, 較客氣]
   rows:
     - [提出需求, quiero, "**quería**"]
     - [尋找商品, busco, "**buscaba**"]
-    - [到櫃檯辦事, vengo a, "**venía a**"]
+    - [到櫃台辦事, vengo a, "**venía a**"]
     - [打電話, llamo para, "**llamaba para**"]
     - [招呼客人, "¿Qué desea?", "¿Qué **deseaba**?"]
 examples:
@@ -54,10 +54,10 @@ exercises:
     explanation: 過去沒實現的計畫用 **íbamos** a；vamos a 是現在的計畫，hemos ido a 則表示已經去做了某事。
   - id: imperfect-intention-courtesy-3
     type: choice
-    prompt: 一位客人走到銀行櫃檯說 «Hola, venía a abrir una cuenta»。他的意思是什麼？
+    prompt: 一位客人走到銀行櫃台說 «Hola, venía a abrir una cuenta»。他的意思是什麼？
     answer: 他現在想辦理開戶。
     distractors: [他以前來這裡開過戶。, 他已經決定不開戶了。]
-    explanation: 在櫃檯說 **venía a** 是客氣地說明現在的來意。以前來開過戶會說 vine a；句中也沒有 pero 之類的轉折表示他改變了主意。
+    explanation: 在櫃台說 **venía a** 是客氣地說明現在的來意。以前來開過戶會說 vine a；句中也沒有 pero 之類的轉折表示他改變了主意。
   - id: imperfect-intention-courtesy-4
     type: choice
     prompt: 聽到 «Ya me iba de la oficina cuando llegó un cliente»，可以知道客戶來的時候，說話的人處於什麼情況？

@@ -83,7 +83,7 @@ exercises:
     type: cloze
     prompt: No sé dónde vive Rosa exactamente; creo que vive ___ el centro.
     hint: por 或 para
-    translation: 我不知道羅莎確切住在哪裡，好像是在市中心一帶。
+    translation: 我不知道蘿莎確切住在哪裡，好像是在市中心一帶。
     answers: [por]
     explanation: 說的是大概的位置，不是移動的方向，所以用 **por** el centro。
   - id: por-vs-para-time-place-8

@@ -10,7 +10,7 @@ patterns:
 points:
   - 許多動詞要靠固定的介系詞帶出對象：**pensar en**（想著）、**soñar con**（夢見、夢想）、**depender de**（取決於）。用哪個介系詞無法從中文推出來，要和動詞一起記。
   - 介系詞後面可以接名詞、mí 和 ti 等代名詞，或原形動詞，不能接現在分詞：Sueño **con viajar** por el mundo.
-  - 提問時，介系詞要跟著疑問詞移到句首，簡答時也要保留：¿**En** qué piensas? — **En** las vacaciones.
+  - 提問時，介系詞要跟著疑問詞移到句首，簡答時也要保留：—¿**En** qué piensas? —**En** las vacaciones.
   - 意思相近的動詞，搭配可能不同：**acordarse de** algo 和 recordar algo 都是「記得」，**olvidarse de** algo 和 olvidar algo 都是「忘記」，帶 se 的那一個才接 de。
   - 同一個動詞換了搭配，意思也會變：**pensar en** 是「想著、考慮」，pensar 直接接原形動詞是「打算」，¿Qué **piensas de** este plan? 則是在問看法。
 table:

@@ -28,7 +28,7 @@ examples:
   - es: Cuando **llegamos** al pueblo, **era** de noche y no **había** nadie en la calle.
     zh: 我們到村子的時候天已經黑了，街上一個人也沒有。
   - es: Marta **cerró** el ordenador, **cogió** el bolso y **salió** de la oficina.
-    zh: 瑪爾塔闔上電腦，拿起包包，走出了辦公室。
+    zh: 瑪塔闔上電腦，拿起包包，走出了辦公室。
   - es: El chico que me **ayudó** **llevaba** una chaqueta verde.
     zh: 幫我忙的那個男生當時穿著一件綠色外套。
   - es: La boda **fue** preciosa y **bailamos** hasta las cinco.
@@ -84,7 +84,7 @@ exercises:
   - id: preterite-vs-imperfect-narration-7
     type: cloze
     prompt: Mi abuelo ___ treinta años en esa fábrica y se jubiló en 2005.
-    hint: trabajar
+    hint: trabajar（一個字）
     translation: 我爺爺在那家工廠工作了三十年，在二〇〇五年退休。
     answers: [trabajó]
     explanation: 三十年雖然很長，卻是有頭有尾、已經結束的一段經歷，所以用 **trabajó**，不用 trabajaba。

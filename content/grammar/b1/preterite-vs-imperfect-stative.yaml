@@ -63,7 +63,7 @@ exercises:
     explanation: 「生了」是從沒有到有的事件，用 **tuvo**；tenía 是「當時有」，tiene 是「現在有」，都只描述狀態。
   - id: preterite-vs-imperfect-stative-4
     type: choice
-    prompt: 哪一句明確表示保羅真的繳了罰款？
+    prompt: 哪一句明確表示巴布羅真的繳了罰款？
     answer: Pablo tuvo que pagar la multa.
     distractors:
       - Pablo tenía que pagar la multa.

@@ -67,7 +67,7 @@ exercises:
     prompt: Voy a llamar al técnico para que ___ la lavadora.
     hint: arreglar
     translation: 我要打電話請師傅來修洗衣機。
-    answers: [arregle]
+    answers: [arregle, me arregle, nos arregle, venga a arreglar]
     explanation: 打電話的是「我」，修理的是師傅，para que 後面用第三人稱單數的虛擬式 **arregle**。
   - id: purpose-para-que-6
     type: cloze

@@ -12,7 +12,7 @@ points:
   - "**alguno** 是「某個、一些」，在問句裡常相當於「有沒有什麼……」；**ninguno** 是「一個也沒有」。兩者在陽性單數名詞前要縮短成 **algún**、**ningún**，單獨使用或後面接 de 時則不縮短：¿Hay **algún** banco cerca? No, no hay **ninguno**。"
   - ninguno 幾乎只用單數，放在動詞後面時，動詞前要有 no：No ha venido **ningún** alumno。放在動詞前面就不再加 no：**Ningún** alumno ha venido。
   - alguien、nadie、algo、nada 是泛指，不能直接修飾名詞；要說某個範圍裡的「其中一個、沒有一個」，用 alguno、ninguno：**ninguno** de mis amigos。
-  - "**varios**、**varias** 是「好幾個」，只用複數，前面不加冠詞：Tengo **varias** ideas。它強調不只一兩個，algunos 則常指全體中的「有些」。"
+  - "**varios**、**varias** 是「好幾個」，只用複數，前面通常不加冠詞：Tengo **varias** ideas。它強調不只一兩個，algunos 則常指全體中的「有些」。"
   - "**cada** 是「每」，沒有性、數變化，後面接單數名詞，也可以加數字表示間隔：**cada** semana、**cada** dos días。它不能單獨使用，「每一個」要說 **cada uno** 或 **cada una**。"
 table:
   columns: [意思, 陽性, 陰性]
@@ -36,9 +36,9 @@ examples:
   - es: Cuando cenamos fuera, **cada uno** paga su parte.
     zh: 我們在外面吃晚餐時，都是各付各的。
 mistake:
-  incorrect: No tengo ningunos amigos en esta ciudad.
+  incorrect: Tengo ningún amigo en esta ciudad.
   correct: No tengo ningún amigo en esta ciudad.
-  explanation: 中文的「沒有任何朋友」看不出單複數；西班牙文的想法是「連一個也沒有」，所以用單數 **ningún amigo**。想用複數就直接說 No tengo amigos。
+  explanation: 中文的「沒有任何朋友」只有一個否定詞，所以容易以為有 ningún 就夠了。**ningún** 放在動詞後面時，動詞前一定還要有 **no**，整句仍然是否定的意思。
 exercises:
   - id: quantifiers-alguno-ninguno-cada-1
     type: choice

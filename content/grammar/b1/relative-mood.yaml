@@ -77,7 +77,7 @@ exercises:
     type: cloze
     prompt: Te presento a Nuria, la compañera que siempre me ___ con el español.
     hint: ayudar，現在式
-    translation: 跟你介紹一下，這是努莉亞，就是常常教我西班牙文的那位同學。
+    translation: 跟你介紹一下，這是努莉亞，就是一直幫我學西班牙文的那位同學。
     answers: [ayuda]
     explanation: 努莉亞就在眼前，是確定的對象，所以用陳述式 **ayuda**。
   - id: relative-mood-7

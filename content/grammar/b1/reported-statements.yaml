@@ -57,7 +57,7 @@ exercises:
   - id: reported-statements-3
     type: choice
     prompt: Aquel día Raúl me dijo que le ___ la cabeza y se fue a casa.
-    translation: 那天勞爾跟我說他頭正在痛，然後就回家了。
+    translation: 那天勞爾跟我說他頭痛，然後就回家了。
     answer: dolía
     distractors: [dolerá, duela]
     explanation: 原話是 «Me duele la cabeza»，轉述當時的狀態要改成未完成過去式 **dolía**；dolerá 指未來，duela 是虛擬式，不用來轉述消息。
@@ -79,7 +79,7 @@ exercises:
     type: cloze
     prompt: "Pablo: «Voy a dejar de fumar». → Pablo dijo que ___ a dejar de fumar, pero nunca lo hizo."
     hint: ir
-    translation: 帕布羅：「我要戒菸。」→ 帕布羅說過他要戒菸，卻始終沒戒。
+    translation: 巴布羅：「我要戒菸。」→ 巴布羅說過他要戒菸，卻始終沒戒。
     answers: [iba]
     explanation: 轉述過去說的計畫時，ir a 的現在式要改成未完成過去式，所以用 **iba** a dejar。
   - id: reported-statements-7

@@ -78,8 +78,8 @@ exercises:
     prompt: Con este calor no ___ dormir.
     hint: poder（無人稱，現在式，兩個字）
     translation: 天氣這麼熱，誰都沒辦法睡。
-    answers: [se puede]
-    explanation: 表示任何人都做不到，用 no **se puede** 加原形動詞；少了 se 就變成某個特定的人睡不著。
+    answers: [se puede, puede uno]
+    explanation: 表示任何人都做不到，用 no **se puede** 加原形動詞，也可以說 no puede uno；只說 no puede 就變成某個特定的人睡不著。
   - id: se-impersonal-7
     type: cloze
     prompt: Ayer me ___ una multa por aparcar mal.

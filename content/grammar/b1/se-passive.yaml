@@ -82,7 +82,7 @@ exercises:
     explanation: 主詞 estos diccionarios 是複數，由 poder 配合主詞變成 **pueden**，sacar 維持原形。
   - id: se-passive-7
     type: cloze
-    prompt: Los Juegos Olímpicos de Barcelona ___ en mil novecientos noventa y dos.
+    prompt: Los Juegos Olímpicos de Barcelona ___ en 1992.
     hint: celebrar（se 被動句）
     translation: 巴塞隆納奧運是在一九九二年舉行的。
     answers: [se celebraron]

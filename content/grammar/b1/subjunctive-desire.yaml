@@ -10,7 +10,7 @@ patterns:
 points:
   - 用 querer、esperar、preferir、desear、necesitar 表達願望時，先看「希望的人」和「做事的人」是不是同一個。是同一個，就直接接原形動詞：Quiero **descansar**.（我想休息。）
   - 兩個動詞的主詞不同，就用 **que** 加虛擬式：Quiero **que descanses**.（我希望你休息。）不能照中文的語序說 ~~Quiero tú descansar~~。
-  - 中文可以說「我希望我能考過」，西班牙文通常不重複主詞，只說 Espero **aprobar**. 「我想去」也只能說 Quiero **ir**.，不說 ~~Quiero que yo vaya~~。
+  - 中文可以說「我希望我能考過」，西班牙文通常不重複主詞，只說 Espero **aprobar**. 「我想去」也只能說 Quiero **ir**，不說 ~~Quiero que yo vaya~~。
   - 否定句和問句的規則不變：No quiero **que te vayas**. 主動提議幫忙時，常用 ¿Quieres que...?：¿Quieres **que te ayude**?（要我幫你嗎？）
   - tener ganas de（很想、期待）也遵守同樣的規則，接子句時 de 要保留：Tengo ganas de **verte**.／Tengo ganas de **que vengas**.
 table:

@@ -11,7 +11,7 @@ patterns:
 points:
   - 說某件事讓人高興、生氣、擔心或難過時，que 子句用虛擬式。即使那件事千真萬確也一樣，因為句子的重點是感受，不是告知消息：Me alegro de que **estés** aquí.
   - molestar、encantar、preocupar、sorprender、dar pena 的句型和 gustar 相同。整個 que 子句是主詞，所以這些動詞固定用第三人稱單數：Nos **molesta** que los vecinos **griten**.
-  - alegrarse de、tener miedo de、estar harto de 的主詞是有感受的人，動詞隨人稱變化，接子句時用 **de que**。比較 Me **alegro de que** vengas. 和 gustar 句型的 Me **alegra que** vengas.，兩句意思相同。
+  - alegrarse de、tener miedo de、estar harto de 的主詞是有感受的人，動詞隨人稱變化，接子句時用 **de que**。比較 Me **alegro de que** vengas. 和 gustar 句型的 Me **alegra que** vengas，兩句意思相同。
   - 有感受的人和做事的人是同一個時，用原形動詞：Siento **llegar** tarde.（抱歉，我遲到了。）不是同一個才用虛擬式：Siento que no **puedas** venir.（很遺憾你不能來。）
 table:
   columns: [自己做的事, 別人做的事]
@@ -70,7 +70,7 @@ exercises:
     type: cloze
     prompt: Siento mucho que tu perro ___ enfermo.
     hint: estar
-    translation: 你的狗正在生病，我很替你難過。
+    translation: 你的狗生病了，我很替你難過。
     answers: [esté]
     explanation: sentir 表示難過、遺憾時，que 子句用虛擬式 **esté**，記得標重音符號。
   - id: subjunctive-emotion-6

@@ -11,7 +11,7 @@ patterns:
 points:
   - 評論一件事好不好、重不重要、正不正常，que 子句用虛擬式：Es importante que **duermas** bien. 中文常把評語放在句尾（你睡得好很重要），西班牙文通常放在句首。
   - es verdad、es cierto、es evidente、está claro 不是評價，而是確認「這是事實」，所以肯定句接陳述式：Es verdad que **duermo** poco.
-  - 關鍵在句首的說法，不在事情是真是假。對方確實很累時，確認這件事說 Está claro que **estás** cansado.，評論這件事則說 Es normal que **estés** cansado.
+  - 關鍵在句首的說法，不在事情是真是假。對方確實很累時，確認這件事說 Está claro que **estás** cansado，評論這件事則說 Es normal que **estés** cansado.
   - está bien、está mal，以及 me parece 加上 bien、mal、raro 等評語，也都接虛擬式：Me parece bien que **vengas**. 注意 bien、mal 不和 ser 連用，不說 ~~es bien que~~。
   - 評價適用於所有人、不指明誰去做時，直接接原形動詞，不加 que：Es importante **dormir** bien.
 table:

@@ -34,7 +34,7 @@ examples:
   - es: Gracias por su compra. Que **tenga** un buen día.
     zh: 謝謝惠顧，祝您有美好的一天。
   - es: ¿Vas a la fiesta de Nuria? ¡Que te **diviertas**!
-    zh: 你要去努麗亞的派對嗎？祝你玩得開心！
+    zh: 你要去努莉亞的派對嗎？祝你玩得開心！
 mistake:
   incorrect: Ojalá mañana hará sol.
   correct: Ojalá mañana haga sol.

@@ -10,7 +10,7 @@ patterns:
 points:
   - 想影響別人的行為時，que 子句說的是「要對方做的事」，不是在陳述事實，所以用虛擬式。請求、建議、允許和禁止都屬於這一類：Te pido que me **escuches**.
   - 中文「我建議你休息」只說一次「你」，西班牙文通常標示兩次：一次是受格代名詞，一次是虛擬式的字尾。比較 **Te** aconsejo que **descanses**. 和 **Os** aconsejo que **descanséis**.
-  - aconsejar、recomendar、permitir、dejar、prohibir 也可以直接接原形動詞，這時不加 que：No me dejan **salir**. 和 No me dejan que **salga**. 意思相同。用 pedir 請別人做事時，則要用 que 加虛擬式。
+  - aconsejar、recomendar、permitir、dejar、prohibir 也可以直接接原形動詞，這時不加 que：No me dejan **salir**. 和 No me dejan que **salga**. 意思相同。用 pedir 請別人做事時，則通常用 que 加虛擬式。
   - 請人「不要」做某件事，no 放在子句裡：Te pido que no **fumes**. prohibir 本身已經有「不准」的意思，不必再加 no：Te prohíbo que **fumes**.
 table:
   columns: [功能, 動詞, 例句]

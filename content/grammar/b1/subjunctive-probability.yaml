@@ -64,7 +64,7 @@ exercises:
   - id: subjunctive-probability-4
     type: choice
     prompt: El ordenador no funciona. ___ un problema de la batería, quizá.
-    translation: 電腦不能用了。是電池的問題吧，也許。
+    translation: 電腦不能用了，也許是電池的問題吧。
     answer: Es
     distractors: [Sea, Esté]
     explanation: quizá 放在動詞後面時，動詞只能用陳述式 **es**。要用 sea，quizá 就得移到前面；esté 不但是虛擬式，也不能接名詞 un problema。

@@ -11,7 +11,7 @@ points:
   - 表示在某個範圍裡「最……」，用定冠詞搭配 **más** 加形容詞，「最不……」用 **menos**。名詞放在冠詞和 más 之間，冠詞與形容詞都要配合它的性數：**la** calle **más** larga.
   - 範圍用 **de** 帶出，通常放在最後，順序和中文相反：「全班最高的男生」是 el chico más alto **de** la clase. 範圍也可以是 que 子句：el libro más bonito **que** he leído.
   - 已經知道在談什麼時，名詞可以省略，冠詞卻要保留：De estos móviles, este es **el más** barato. 前面有所有格時就不用冠詞：**mi** vestido **más** elegante.
-  - bueno、malo 的最高級用 **el mejor**、**el peor**，通常放在名詞前面；年紀最大、最小用 **el mayor**、**el menor**。這四個字不分陰陽性，複數加 -es，前面不能再加 más。
+  - bueno、malo 的最高級用 **el mejor**、**el peor**，通常放在名詞前面；年紀最大、最小用 **el mayor**、**el menor**。這四個字不分陰陽性，複數加 -es；mejor、peor 前面不能再加 más。
 table:
   columns: [形容詞, 單數, 複數]
   rows:
@@ -34,9 +34,9 @@ examples:
   - es: La Universidad de Salamanca es una de **las más antiguas de** Europa.
     zh: 薩拉曼卡大學是歐洲最古老的大學之一。
 mistake:
-  incorrect: Es el más alto edificio en la ciudad.
-  correct: Es el edificio más alto de la ciudad.
-  explanation: 不要照「在城裡最高的大樓」逐字翻譯：名詞放在 **más alto** 前面，比較的範圍用 **de** 帶出。
+  incorrect: Este edificio es más alto de la ciudad.
+  correct: Este edificio es el más alto de la ciudad.
+  explanation: 中文的「最高」只要一個「最」字，西班牙文卻不能只用 más。más alto 只是「比較高」，表示全城最高，要加上定冠詞：**el más alto**。
 exercises:
   - id: superlative-relative-1
     type: choice
