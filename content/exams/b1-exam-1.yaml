@@ -79,7 +79,7 @@ reading:
 
           La furgoneta, además, lleva algo más que pan. Muchos clientes son personas mayores que viven solas, e Irene conoce bien sus costumbres. Si alguno no sale a la calle al oírla llegar, llama a su puerta y, si no contesta, avisa a la familia o al centro de salud. «A veces soy la única persona con la que hablan en todo el día», explica.
 
-          Cuatro años después de su llegada, la panadería da trabajo a otras tres personas y el bar del pueblo ha vuelto a abrir. Una empresa le ha propuesto montar tiendas con su nombre en Valladolid y Burgos, pero ella ha dicho que no. Su próximo proyecto es otro: a partir de la primavera recibirá a jóvenes que quieran aprender el oficio para encender los hornos de otros pueblos.
+          Cuatro años después de la llegada de Irene, la panadería da trabajo a otras tres personas y el bar del pueblo ha vuelto a abrir. Una empresa le ha propuesto montar tiendas con su nombre en Valladolid y Burgos, pero ella ha dicho que no. Su próximo proyecto es otro: a partir de la primavera recibirá a jóvenes que quieran aprender el oficio para encender los hornos de otros pueblos.
     items:
       - id: b1-exam-1-r2-1
         prompt: Según el texto, Eusebio cerró la panadería porque…
@@ -422,7 +422,7 @@ listening:
       - id: b1-exam-1-l3-5
         script:
           - { speaker: Locutor, voice: male, text: "La cadena de hoteles Brisa Norteña busca ciento veinte camareros y recepcionistas para trabajar en la costa de Cantabria de junio a septiembre. Como los alquileres de la zona son muy altos en verano, la empresa dará habitación gratis a quienes vengan de fuera. No se pide experiencia, pero sí un buen nivel de inglés. Las solicitudes pueden enviarse hasta el quince de marzo." }
-        prompt: ¿Qué ofrece la cadena de hoteles a sus nuevos empleados?
+        prompt: ¿Qué ofrece la cadena de hoteles a algunos de sus nuevos empleados?
         answer: Un lugar donde alojarse.
         distractors: [Un contrato de un año., Un curso gratis de inglés.]
         evidence: la empresa dará habitación gratis a quienes vengan de fuera
@@ -608,7 +608,7 @@ writing:
         requiredPoints:
           - { es: "Describa cómo es un día normal de trabajo o de estudio para usted.", zh: "描述你平常工作或上課的一天。" }
           - { es: "Dé su opinión sobre cómo influye ese ritmo de vida en la salud.", zh: "說說你認為這樣的生活步調對健康有什麼影響。" }
-          - { es: "Cuente algún cambio que ha hecho para cuidarse y qué resultado ha tenido.", zh: "敘述你為了健康做過的一項改變，以及成效如何。" }
+          - { es: "Cuente algún cambio que haya hecho para cuidarse y qué resultado ha tenido.", zh: "敘述你為了健康做過的一項改變，以及成效如何。" }
           - { es: "Proponga algo que podrían hacer las empresas o los centros de estudios.", zh: "提出企業或學校可以採取的做法。" }
         modelAnswer: |-
           Soy ingeniero y trabajo en una empresa de Taipéi. Normalmente entro a las nueve, como delante del ordenador y casi nunca salgo antes de las siete.

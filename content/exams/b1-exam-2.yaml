@@ -118,11 +118,11 @@ reading:
         evidence: abrirá un taller gratuito los sábados, dirigido a los padres de sus estudiantes
         explanation: 她要開免費的工作坊，對象是學生家長（**dirigido a los padres**），所以星期六來上課的是大人而不是孩子。「進博物館」是她形容哨語沒人使用的說法，不是她的計畫。
   - id: b1-exam-2-r3
-    instructions: Va a leer tres textos en los que unas personas cuentan cómo empezaron a practicar un deporte de adultas. Después, elija a qué persona se refiere cada pregunta.
+    instructions: Va a leer tres textos en los que unas personas cuentan cómo empezaron a practicar un deporte en la edad adulta. Después, elija a qué persona se refiere cada pregunta.
     passages:
       - title: Macarena
         text: |-
-          Aunque nací en Cádiz, a los cuarenta años todavía no sabía nadar. De niña me llevé un buen susto con una ola y, desde entonces, me ponía a temblar si el agua me pasaba de la cintura. Un día, mi hijo me preguntó por qué nunca me bañaba con él, y esa misma semana me apunté a la piscina municipal sin decírselo a nadie. Las clases eran muy baratas y solo necesité un bañador y un gorro. Tardé tres meses en cruzarla entera. Ahora nado en el mar todas las mañanas antes de ir a la oficina. Mis compañeras insisten en que participe en alguna carrera, pero a mí los relojes y las medallas no me interesan.
+          Aunque nací en Cádiz, a los cuarenta años todavía no sabía nadar. De niña me llevé un buen susto con una ola y, desde entonces, me ponía a temblar si el agua me pasaba de la cintura. Un día, mi hijo me preguntó por qué nunca me bañaba con él, y esa misma semana me apunté a la piscina municipal sin decírselo a nadie. Las clases eran muy baratas y solo necesité un bañador y un gorro. Tardé tres meses en cruzar la piscina. Ahora nado en el mar todas las mañanas antes de ir a la oficina. Mis compañeras insisten en que participe en alguna carrera, pero a mí los relojes y las medallas no me interesan.
       - title: Tomeu
         text: |-
           Yo pasaba diez horas al día sentado en el taxi. En una revisión, la doctora miró mis análisis y me dijo muy seria que tenía que moverme, así que saqué del garaje la vieja bicicleta de mi cuñado. Me gustó tanto que, medio año después, me compré una que me costó el sueldo de tres meses; mi mujer todavía me lo recuerda. Al principio salía con un club de Palma, pero solo pensaban en competir y sus horarios no me iban bien. Ahora voy a mi aire por las carreteras de la sierra y paro donde me apetece. He perdido doce kilos y, por suerte, no me he caído ni una sola vez.
@@ -229,7 +229,7 @@ reading:
         text: |-
           Querida tía Concha:
 
-          Perdona por no escribirte antes. [1] las clases empezaron nada más llegar, no he tenido ni un minuto libre. La buena noticia es que ya tengo casa. El martes pasado, mientras [2] cola en la secretaría de la facultad, oí a dos chicos decir que les sobraba una habitación. Fui a verla esa misma tarde y me la quedé.
+          Perdona por no escribirte antes. [1] empecé las clases nada más llegar, no he tenido ni un minuto libre. La buena noticia es que ya tengo casa. El martes pasado, mientras [2] cola en la secretaría de la facultad, oí a dos chicos decir que les sobraba una habitación. Fui a verla esa misma tarde y me la quedé.
 
           El piso está en Triana y es antiguo, pero tiene mucha luz. Mis compañeros son muy simpáticos, aunque me molesta un poco que [3] los platos sin fregar. Todavía no conozco a [4] vecino, porque me paso el día fuera. Y no te preocupes por mi salud: sigo [5] deporte, y hasta me he apuntado a un club de remo.
 
@@ -243,7 +243,7 @@ reading:
         prompt: Hueco 1
         answer: Como
         distractors: [Así que, Por eso]
-        evidence: Como las clases empezaron nada más llegar, no he tenido ni un minuto libre
+        evidence: Como empecé las clases nada más llegar, no he tenido ni un minuto libre
         explanation: 原因子句放在主要子句前面時用 **Como**：因為一到就開學，所以完全沒空。así que 和 por eso 引出的是結果，不能用來引出原因。
         grammarId: cause-como-es-que
       - id: b1-exam-2-r5-2
@@ -337,7 +337,7 @@ listening:
     instructions: Va a escuchar a Camilo, un veterinario colombiano, que habla de su trabajo con el lince ibérico, un felino salvaje, en la sierra de Andújar. Elija la opción correcta para cada pregunta.
     script:
       - { speaker: Camilo, voice: male, text: "Me llamo Camilo y soy de Medellín. Mucha gente cree que vine a España por los linces, pero la verdad es que yo ni sabía que existían. Allá tenía un buen empleo en una clínica de perros y gatos y no pensaba moverme. Lo que pasó fue que a mi esposa le dieron una beca para estudiar en la Universidad de Córdoba, y no quisimos vivir separados." }
-      - { speaker: Camilo, voice: male, text: "El primer año no pude trabajar de veterinario, porque mi título todavía no era válido aquí. Para no quedarme en casa, me hice voluntario de una asociación de defensa de la naturaleza. Yo me imaginaba curando animales en medio del monte, pero me sentaron en una oficina a revisar las miles de fotos que tomaban unas cámaras colocadas en el campo. Así aprendí a reconocer a cada lince por las manchas de la piel. Cuando por fin tuve los papeles, me ofrecieron un contrato y nos mudamos a Andújar." }
+      - { speaker: Camilo, voice: male, text: "El primer año no pude trabajar de veterinario, porque mi título todavía no era válido aquí. Para no quedarme en casa, me hice voluntario de una asociación de defensa de la naturaleza. Yo me imaginaba curando animales en medio del monte, pero me sentaron en una oficina a revisar los miles de fotos que tomaban unas cámaras colocadas en el campo. Así aprendí a reconocer a cada lince por las manchas de la piel. Cuando por fin tuve los papeles, me ofrecieron un contrato y nos mudamos a Andújar." }
       - { speaker: Camilo, voice: male, text: "Tardé ocho meses en ver uno en libertad. Había pasado muchas madrugadas escondido entre las rocas, muerto de frío, sin ningún resultado. Y un mediodía, mientras cambiaba una rueda al lado de un camino, levanté la cabeza y allí estaba, mirándome tranquilamente. Tenía la cámara en el asiento, pero ni me acordé de ella." }
       - { speaker: Camilo, voice: male, text: "A principios de este siglo quedaban unos cien linces, y hoy hay más de dos mil. Sin embargo, no podemos relajarnos. En la zona donde yo trabajo, los cazadores ya colaboran con nosotros, y este año tampoco faltan conejos, que son su alimento principal. Lo que me quita el sueño son las carreteras: los animales jóvenes recorren muchos kilómetros buscando territorio y las cruzan de noche." }
       - { speaker: Camilo, voice: male, text: "Todos piensan que el mejor momento de mi trabajo es cuando abrimos la jaula y soltamos a un animal que ya está curado. Es bonito, claro, pero ese día yo sufro demasiado. Donde de verdad disfruto es en los colegios. Voy todos los viernes, y los niños me hacen unas preguntas increíbles. Después son ellos los que les piden a sus padres que manejen más despacio." }
@@ -353,8 +353,8 @@ listening:
         prompt: Cuando era voluntario, Camilo se dedicaba a…
         answer: examinar imágenes de animales.
         distractors: [instalar cámaras en el campo., atender a los linces heridos.]
-        evidence: me sentaron en una oficina a revisar las miles de fotos
-        explanation: 他當志工時坐在辦公室裡檢視上千張照片（**revisar las miles de fotos**）。在山裡醫治動物只是他原本的想像；他提到野外的相機，但沒說是他架設的。
+        evidence: me sentaron en una oficina a revisar los miles de fotos
+        explanation: 他當志工時坐在辦公室裡檢視數千張照片（**revisar los miles de fotos**）。在山裡醫治動物只是他原本的想像；他提到野外的相機，但沒說是他架設的。
       - id: b1-exam-2-l2-3
         prompt: La primera vez que vio un lince en libertad, Camilo…
         answer: estaba arreglando su vehículo.
@@ -384,7 +384,7 @@ listening:
     items:
       - id: b1-exam-2-l3-1
         script:
-          - { speaker: Locutora, voice: female, text: "Una antigua fábrica de harina de Málaga se convertirá en un edificio de cuarenta pisos de alquiler para menores de treinta y cinco años. Las obras empezarán en enero y durarán año y medio. Para solicitar uno no será necesario haber nacido en la ciudad ni tener contrato fijo, pero sí llevar al menos tres años viviendo en ella, según informa el Ayuntamiento." }
+          - { speaker: Locutora, voice: female, text: "Una antigua fábrica de harina de Málaga se convertirá en un edificio con cuarenta pisos de alquiler para menores de treinta y cinco años. Las obras empezarán en enero y durarán año y medio. Para solicitar uno no será necesario haber nacido en la ciudad ni tener contrato fijo, pero sí llevar al menos tres años viviendo en ella, según informa el Ayuntamiento." }
         prompt: Para pedir uno de los nuevos pisos, hay que…
         answer: residir en Málaga desde hace un tiempo.
         distractors: [tener un empleo estable en la ciudad., ser mayor de treinta y cinco años.]
@@ -582,7 +582,7 @@ writing:
         passage:
           title: Profesores que dejan huella
           text: |-
-            Todos hemos tenido un profesor o una profesora que recordamos de manera especial. Con motivo del comienzo de curso, queremos darles las gracias publicando vuestras historias. ¿Quién fue el tuyo? ¿Por qué no lo has olvidado?
+            Todos hemos tenido un profesor o una profesora que recordamos de manera especial. Con motivo del comienzo de curso, queremos darles las gracias publicando vuestras historias. ¿Quién fue el vuestro? ¿Por qué no lo habéis olvidado?
         requiredPoints:
           - { es: "Diga quién era y cuándo le dio clase.", zh: "說明這位老師是誰，什麼時候教過你。" }
           - { es: "Describa cómo era y cómo eran sus clases.", zh: "描述這位老師的為人和上課方式。" }

@@ -35,7 +35,7 @@ reading:
         text: No pierda más mañanas haciendo cola. Con una simple autorización firmada, presentamos o recogemos en su nombre cualquier documento en oficinas públicas, universidades y compañías de luz o de agua. Después se lo llevamos a casa o al trabajo. Cobramos por gestión realizada, no por el tiempo de espera.
     items:
       - id: b1-exam-3-r1-1
-        prompt: "Amparo: «Mi nieta se ha ido a vivir a Canadá. Me regaló un móvil nuevo para que nos veamos al hablar, pero no tengo ni idea de usarlo»."
+        prompt: "Amparo: «Mi nieta se ha ido a vivir a Canadá. Me regaló un móvil nuevo para que nos veamos al hablar, pero no tengo ni idea de cómo usarlo»."
         answerKey: clases
         evidence: le enseña a hacer videollamadas, enviar fotos o pedir cita con el médico desde su propio teléfono
         explanation: Amparo 想和孫女視訊，卻不會用新手機。Paso a Paso 有老師到府教長輩打視訊電話（**hacer videollamadas**）。Doctor Pantalla 也和手機有關，但她的手機並沒有壞。
@@ -73,7 +73,7 @@ reading:
 
           «Yo no le creí, pero se puso tan pesado que al final, por no oírlo más, mandé una foto a la universidad», reconoce ella. Dos días después, tres investigadores llamaban a su puerta. La piedra era parte de la pata de un dinosaurio que vivió hace unos ciento treinta millones de años. No se trata de algo tan raro en Teruel, una de las provincias españolas donde más restos de estos animales se han descubierto. Lo extraordinario fue que, bajo los almendros, apareció el esqueleto casi entero, cuando lo normal es encontrar solo unos pocos huesos sueltos.
 
-          Los trabajos duraron cuatro veranos. Pilar, que era la peluquera del pueblo, empezó acercándose a mediodía para llevarles agua fresca a los científicos. Una tarde en que faltaba un estudiante, le pidieron ayuda para limpiar un diente, y la directora del equipo se quedó impresionada al ver con qué cuidado movía los dedos. Aunque Pilar no sabía nada de ciencia, le propuso hacer un curso y unirse al laboratorio.
+          Los trabajos duraron cuatro veranos. Pilar, que era la peluquera del pueblo, empezó acercándose a mediodía para llevarles agua fresca a los científicos. Una tarde en que faltaba un estudiante, le pidieron ayuda para limpiar un diente, y la directora del equipo se quedó impresionada al ver con qué cuidado movía los dedos. Le propuso hacer un curso y unirse al laboratorio, aunque Pilar no sabía nada de ciencia.
 
           De eso hace ya diez años. Ahora pasa el día separando los huesos de la roca con agujas y pinceles. Una sola pieza puede llevarle seis meses, pero asegura que la lentitud no le importa y que la espalda le duele menos que antes. «Lo único que echo de menos es la conversación de las clientas. Aquí pasamos horas enteras sin decir una palabra», comenta.
 
@@ -153,7 +153,7 @@ reading:
         prompt: ¿Quién es mucho más joven que la otra persona?
         answerKey: fuensanta
         evidence: Yo era una estudiante de primero y ella estaba a punto de jubilarse
-        explanation: 兩人認識時，Fuensanta 才念一年級，Carmen 卻快退休了（**a punto de jubilarse**）。Andreu 和 Ismael 都與各自的朋友同年。
+        explanation: 兩人認識時，Fuensanta 才念大一，Carmen 卻快退休了（**a punto de jubilarse**）。Andreu 和 Ismael 都與各自的朋友同年。
       - id: b1-exam-3-r3-5
         prompt: ¿Quién vive ahora en un país distinto al de la otra persona?
         answerKey: fuensanta

@@ -10,7 +10,7 @@ reading:
         text: |-
           Durante décadas, cualquier cocinero con ambición daba por hecho que, para triunfar, tendría que instalarse en una gran ciudad. Hoy son cada vez más los que recorren el camino inverso. Un informe de la Fundación Páramo Vivo, que ha analizado sesenta restaurantes abiertos en pequeños municipios de Castilla y León, desmiente, sin embargo, la imagen romántica del fenómeno. Aunque casi todos sus propietarios mencionan los recuerdos de la infancia o el cansancio del ritmo urbano, lo que acabó de convencerlos fue la posibilidad de tener un negocio propio sin endeudarse de por vida.
 
-          Las dificultades tampoco son las que cabría imaginar. Atraer al público ha dejado de ser un obstáculo, pues hay quien conduce dos horas para probar un menú, y los repartidores llegan ya a casi cualquier rincón. Lo que les quita el sueño es completar la plantilla. «Candidatos no me faltan, y el sueldo les parece bien», explica Amaya Cerezo, que dirige un comedor de seis mesas en la montaña palentina. «Pero aquí las casas o se están cayendo o se reservan para los veraneantes, así que terminan rechazando el puesto».
+          Las dificultades tampoco son las que cabría imaginar. Atraer al público ha dejado de ser un obstáculo, pues hay quien conduce dos horas para probar un menú, y los repartidores llegan ya a casi cualquier rincón. Lo que realmente preocupa a estos cocineros es completar la plantilla. «Candidatos no me faltan, y el sueldo les parece bien», explica Amaya Cerezo, que dirige un comedor de seis mesas en la montaña palentina. «Pero aquí las casas o se están cayendo o se reservan para los veraneantes, así que terminan rechazando el puesto».
 
           El informe destaca, por otra parte, el efecto de estos locales sobre su entorno. Dado su tamaño, las cantidades que compran a agricultores y ganaderos son modestas y no bastarían para mantener ninguna explotación. Su verdadera aportación consiste en servir de escaparate: el cliente que descubre un queso o una legumbre en la mesa los busca después en su ciudad y los recomienda. Gracias a ello, algunas variedades que estaban a punto de desaparecer han vuelto a cultivarse.
 
@@ -126,69 +126,69 @@ reading:
         evidence: a base de escuchar cursos y programas de radio al volante, he acabado defendiéndome bastante bien en alemán
         explanation: Ignacio 利用 **al volante**（開車時）的時間聽課程和廣播，學會了德語；defenderse en un idioma 是「某種語言還應付得來」。Begoña 的藝術史是入行前念的；Anxo 和 Carlota 都沒有提到在路上學東西。
   - id: b2-exam-1-r3
-    instructions: Va a leer un artículo sobre la música en los hospitales del que se han extraído seis fragmentos. Elija el fragmento que corresponde a cada hueco. Hay dos fragmentos que no tiene que elegir.
+    instructions: Va a leer un artículo sobre el teatro para espectadores ciegos del que se han extraído seis fragmentos. Elija el fragmento que corresponde a cada hueco. Hay dos fragmentos que no tiene que elegir.
     passages:
-      - title: Un violonchelo en la tercera planta
+      - title: La voz que cuenta lo que pasa en escena
         text: |-
-          Los martes, a las once, en la sala de diálisis de un hospital de Vitoria se apagan los televisores. Los pacientes, que pasan cuatro horas conectados a una máquina, saben que está a punto de llegar Maite Olano con su violonchelo. [1] Todos ellos pertenecen a Compás de Espera, una asociación que ofrece conciertos breves en centros sanitarios del norte de España.
+          Los viernes, antes de que se levante el telón, varios espectadores de un teatro de Vitoria se colocan unos auriculares. Son personas ciegas, pero no se perderán ningún detalle de la obra. [1] Desde allí les irá contando en voz baja quién entra, quién sonríe y quién esconde una carta.
 
-          La idea surgió hace una década, cuando el padre de Olano estuvo dos meses ingresado y ella pidió permiso para tocarle sus piezas favoritas. [2] Al ver a aquel público inesperado, que escuchaba en pijama y en absoluto silencio, comprendió que allí hacía más falta que en ningún auditorio.
+          Su oficio, la audiodescripción, deja poco margen a la improvisación. Antes de cada estreno, Zabala asiste a los ensayos y mide todas las pausas que hacen los actores. [2] Como algunos no duran ni tres segundos, puede pasarse una tarde entera buscando un verbo que le ahorre media frase.
 
-          Los comienzos, no obstante, fueron complicados. Buena parte del personal temía que los músicos estorbaran en caso de urgencia o que los instrumentos transmitieran infecciones. [3] El documento, que sigue vigente, establece dónde debe colocarse el intérprete, cómo ha de desinfectar su material y en qué situaciones tiene que abandonar la sala. Hoy son las propias enfermeras quienes reclaman más actuaciones.
+          La brevedad no es la única exigencia. En sus comienzos, solía explicar qué personaje estaba celoso o cuál mentía, convencida de que así facilitaba las cosas. [3] «Usted dígame que al marido le tiemblan las manos, que las conclusiones ya las saco yo», le pidió. Desde aquella noche se limita a describir lo que cualquiera vería desde su butaca.
 
-          Razones no les faltan. Numerosas investigaciones indican que escuchar música reduce la ansiedad y ayuda a soportar mejor el dolor. [4] «Una sonata no cura a nadie ni sustituye a ningún tratamiento», subraya en este sentido el doctor Andrés Lasarte, jefe del servicio. «Lo que consigue es que, durante un rato, la persona deje de sentirse únicamente un enfermo».
+          Con todo, hay cosas que difícilmente caben en las palabras. Por eso, quienes lo desean pueden subir al escenario una hora antes para recorrer el decorado y tocar los trajes. Al principio, varias compañías se opusieron a estas visitas por miedo a que algo se rompiera. [4] Algunos incluso aprovechan para recitar unas líneas de su papel, de modo que después resulte más fácil reconocerlos.
 
-          Tampoco vale cualquiera para esta tarea. A los aspirantes se les exigen dos cualidades, y la primera, como es lógico, es un excelente dominio del instrumento. [5] Un gesto de cansancio o unos ojos que se cierran pueden indicar que conviene bajar el volumen, cambiar de obra o, sencillamente, marcharse.
+          La iniciativa ha tenido dos efectos en la taquilla. El primero, previsible, ha sido el regreso de aficionados que habían renunciado al teatro al perder la vista. [5] Y es que casi nadie acude solo: por cada usuario del servicio se venden, de media, dos entradas más.
 
-          Quienes superan la selección firman un contrato y cobran por cada actuación, ya que la asociación defiende que se trata de un trabajo y no de un pasatiempo. Hasta ahora, los sueldos se han pagado gracias a una subvención pública. [6] Por eso, Olano lleva meses visitando empresas de la zona en busca de patrocinadores. Asegura que no piensa rendirse: hay pacientes que han pedido cambiar su turno al martes solo para poder escucharla.
+          Aun así, queda mucho por hacer. Mientras que el resto del público elige libremente el día, las personas ciegas deben conformarse con una sesión semanal. Para ampliar la oferta sin disparar los costes, se ha propuesto grabar los comentarios. [6] «No hay dos funciones iguales», argumenta. «Basta con que una actriz se adelante unos segundos para que la grabación anuncie un beso que ya ha terminado».
     pool:
-      - key: cuarenta-interpretes
-        text: Como ella, otros cuarenta intérpretes cambian cada semana los escenarios por habitaciones y salas de espera.
-      - key: pasillo
-        text: Una tarde, al abrir la puerta de la habitación, se encontró el pasillo lleno de enfermos.
-      - key: protocolo
-        text: Para vencer esa desconfianza, hubo que redactar un protocolo muy estricto con la dirección del centro.
-      - key: prudencia
-        text: Ahora bien, los especialistas piden que no se exagere el alcance de tales beneficios.
-      - key: observar
-        text: La otra, bastante menos frecuente, consiste en saber observar a quien se tiene delante.
-      - key: ayuda
-        text: Sin embargo, dicha ayuda termina en diciembre y nada garantiza que vaya a renovarse.
-      - key: donaciones
-        text: Gracias a esas donaciones, la continuidad del proyecto está asegurada durante los próximos cinco años.
-      - key: instrumentos
-        text: Este último, en cambio, suena demasiado fuerte para utilizarlo en un espacio tan reducido.
+      - key: cabina
+        text: De ello se encarga Leire Zabala, que espera en una cabina al fondo de la sala.
+      - key: silencios
+        text: Solo le está permitido hablar durante esos silencios, pues de lo contrario taparía los diálogos.
+      - key: queja
+        text: Cambió de idea cuando un espectador se quejó de que le había estropeado el final.
+      - key: actores
+        text: Hoy, superado aquel temor, son los propios actores quienes se ofrecen a hacer de guías.
+      - key: acompanantes
+        text: El otro, menos esperado, es que con ellos han vuelto sus familiares y amigos.
+      - key: directo
+        text: A Zabala, sin embargo, esa solución no le parece adecuada para un espectáculo en directo.
+      - key: apoyo
+        text: Zabala apoya la idea sin reservas, ya que las obras se representan siempre al mismo ritmo.
+      - key: danos
+        text: Debido a esos daños, la dirección del teatro se vio obligada a suspenderlas definitivamente.
     items:
       - id: b2-exam-1-r3-1
         prompt: Hueco 1
-        answerKey: cuarenta-interpretes
-        evidence: Como ella, otros cuarenta intérpretes cambian cada semana los escenarios por habitaciones y salas de espera. Todos ellos pertenecen a Compás de Espera
-        explanation: 片段中的 **Como ella** 承接前一句的 Maite Olano，後一句的 **Todos ellos** 則指這些演奏者。其他片段都沒有提供一群可能屬於這個音樂協會的人。
+        answerKey: cabina
+        evidence: que espera en una cabina al fondo de la sala. Desde allí les irá contando
+        explanation: 片段中的 **De ello** 承接前一句的「不會錯過任何細節」，後一句的 **Desde allí** 則指觀眾席後方的播音室（una cabina）。其他片段都沒有交代是誰、從哪裡為視障觀眾解說。
       - id: b2-exam-1-r3-2
         prompt: Hueco 2
-        answerKey: pasillo
-        evidence: se encontró el pasillo lleno de enfermos. Al ver a aquel público inesperado
-        explanation: 後一句的 **aquel público inesperado**（那群意料之外的聽眾）穿著睡衣，指的正是擠滿走廊的病人。這一段用簡單過去式回憶協會的緣起；談四十位演奏者的片段雖然也提到病房，說的卻是現況。
+        answerKey: silencios
+        evidence: todas las pausas que hacen los actores. Solo le está permitido hablar durante esos silencios
+        explanation: 片段中的 **esos silencios** 就是前一句的 las pausas。後一句「不到三秒」的 **algunos** 是陽性，不能直接指陰性的 pausas，必須有 silencios 才接得上；其他片段都沒有說明她為什麼要測量停頓的長短。
       - id: b2-exam-1-r3-3
         prompt: Hueco 3
-        answerKey: protocolo
-        evidence: hubo que redactar un protocolo muy estricto con la dirección del centro. El documento, que sigue vigente
-        explanation: 片段中的 **esa desconfianza** 概括了醫護人員的疑慮，後一句的 **El documento** 指的就是 un protocolo（作業規範）。以 Este último 開頭的片段看似和樂器有關，但前文沒有逐一列舉樂器，也接不上後面的「這份文件」。
+        answerKey: queja
+        evidence: Cambió de idea cuando un espectador se quejó de que le había estropeado el final.
+        explanation: 她原以為點破角色的心思是在幫忙，**Cambió de idea** 表示她後來改變了想法；接下來那句話就是這位觀眾（**un espectador**）對她說的。以 A Zabala, sin embargo 開頭的片段也有轉折，卻沒有交代說話的人，後文的 aquella noche 也會沒有著落。
       - id: b2-exam-1-r3-4
         prompt: Hueco 4
-        answerKey: prudencia
-        evidence: ayuda a soportar mejor el dolor. Ahora bien, los especialistas piden que no se exagere el alcance de tales beneficios.
-        explanation: 片段中的 **tales beneficios** 指減輕焦慮和疼痛，**Ahora bien** 帶出保留意見，醫師接著說音樂不能治病。以 Sin embargo 開頭的片段也表示轉折，但 dicha ayuda 是十二月到期的補助，和前一句的動詞 ayuda 無關。
+        answerKey: actores
+        evidence: por miedo a que algo se rompiera. Hoy, superado aquel temor, son los propios actores quienes se ofrecen a hacer de guías.
+        explanation: 片段中的 **Hoy** 和 Al principio 形成今昔對比，**aquel temor** 指劇團怕東西被弄壞；後一句念台詞的 Algunos 就是這些演員。談 esos daños 的片段不合：損壞只是當初的顧慮，而且參觀活動至今仍在舉辦。
       - id: b2-exam-1-r3-5
         prompt: Hueco 5
-        answerKey: observar
-        evidence: La otra, bastante menos frecuente, consiste en saber observar a quien se tiene delante. Un gesto de cansancio
-        explanation: 前文說有 dos cualidades，卻只講了 la primera，所以要用 **La otra** 補上第二項；後文的疲倦神情和閉上的眼睛正是要觀察的事。Este último 雖然可以指 instrumento，但這裡不是在談某一種樂器，第二項條件也會沒有著落。
+        answerKey: acompanantes
+        evidence: El otro, menos esperado, es que con ellos han vuelto sus familiares y amigos. Y es que casi nadie acude solo
+        explanation: 前文說有 dos efectos，卻只講了 El primero，所以要用 **El otro** 補上第二項；後一句「幾乎沒有人獨自前來」正好解釋親友為什麼也回到劇院。其他片段都和票房無關。
       - id: b2-exam-1-r3-6
         prompt: Hueco 6
-        answerKey: ayuda
-        evidence: gracias a una subvención pública. Sin embargo, dicha ayuda termina en diciembre y nada garantiza que vaya a renovarse.
-        explanation: 片段中的 **dicha ayuda** 指 una subvención pública（政府補助）；補助即將到期，Olano 才需要四處找贊助。談 esas donaciones 的片段不合：前文沒有提到捐款，而且經費若已有著落，就不必再找贊助了。
+        answerKey: directo
+        evidence: esa solución no le parece adecuada para un espectáculo en directo. «No hay dos funciones iguales», argumenta.
+        explanation: 片段中的 **esa solución** 指預先錄好解說，後面的引文是 Zabala 反對的理由。說她全力支持的片段接得上前一句，但「每場演出的節奏都一樣」和 No hay dos funciones iguales 互相矛盾。
   - id: b2-exam-1-r4
     instructions: Va a leer un texto sobre el descubrimiento de las pinturas de la cueva de Altamira, en Cantabria. Elija la opción correcta para cada hueco.
     passages:
@@ -385,7 +385,7 @@ listening:
         prompt: Abandonó el Camino a causa de una lesión.
         answerKey: ninguno
         evidence: El que no llegó fue mi cuñado, que se torció un tobillo
-        explanation: 扭傷腳踝而回家的是 Jaime 口中的 **mi cuñado**（他的姻親兄弟）。Jaime 差點跟著放棄，最後還是獨自走完；Pilar 也和姊妹一路走到了大教堂。
+        explanation: 扭傷腳踝而回家的是 Jaime 口中的 **mi cuñado**（姊夫、妹夫或配偶的兄弟）。Jaime 差點跟著放棄，最後還是獨自走完；Pilar 也和姊妹一路走到了大教堂。
       - id: b2-exam-1-l2-2
         prompt: Se arrepiente de la época del año que eligió.
         answerKey: pilar
@@ -414,7 +414,7 @@ listening:
   - id: b2-exam-1-l3
     instructions: Va a escuchar una entrevista a Covadonga Robles, restauradora de vidrieras con taller en León. Elija la opción correcta para cada pregunta.
     script:
-      - { speaker: Entrevistador, voice: male, text: "Covadonga Robles lleva treinta años restaurando vidrieras, esas ventanas de colores de nuestras iglesias y palacios. Siendo de León, supongo que la vocación le nació de niña, mirando la catedral." }
+      - { speaker: Entrevistador, voice: male, text: "Covadonga Robles lleva treinta años restaurando vidrieras, esas ventanas de colores de nuestras iglesias y palacios. Siendo usted de León, supongo que la vocación le nació de niña, mirando la catedral." }
       - { speaker: Covadonga, voice: female, text: "Eso quedaría muy bonito, pero yo pasaba por delante todos los días sin fijarme. Y en mi familia tampoco había artistas. Yo estudié Química y, en el último curso, un profesor me encargó analizar unos vidrios antiguos que se estaban oscureciendo. Fui al taller a recoger las muestras, vi trabajar a aquella gente y ya no quise saber nada del laboratorio." }
       - { speaker: Entrevistador, voice: male, text: "¿Cuál es el peor enemigo de una vidriera?" }
       - { speaker: Covadonga, voice: female, text: "Todo el mundo piensa en las tormentas o en la contaminación, y claro que hacen daño. Pero los mayores desastres que yo me he encontrado los causaron personas que pretendían arreglarlas. Hace décadas se limpiaban con productos tan agresivos que se llevaban la pintura. Hay caras que habían resistido cinco siglos y desaparecieron en una tarde." }
@@ -506,7 +506,7 @@ listening:
         explanation: 她星期三只是 **En teoría**（理論上）休假，其實不停看信、接電話。提到母親只是舉例說明連吃飯都被公事打斷，並不是在照顧她；她雖然上健身房，卻沒有說健康變好。
       - id: b2-exam-1-l4-5
         script:
-          - { speaker: Hombre, voice: male, text: "En mi fábrica era voluntario, a cambio de cobrar un quince por ciento menos. Me apunté enseguida y fue un año estupendo: mi mujer y yo nos recorrimos toda la costa asturiana. Pero luego nos subieron el alquiler, la mayor empezó la universidad y no nos salían las cuentas. Así que aquí me tienes otra vez, de lunes a viernes y sin moverme de casa." }
+          - { speaker: Hombre, voice: male, text: "En mi fábrica era opcional, a cambio de cobrar un quince por ciento menos. Me apunté enseguida y fue un año estupendo: mi mujer y yo nos recorrimos toda la costa asturiana. Pero luego nos subieron el alquiler, la mayor empezó la universidad y no nos salían las cuentas. Así que aquí me tienes otra vez, de lunes a viernes, y adiós a los viajes." }
         prompt: Persona 5
         answerKey: dinero
         evidence: no nos salían las cuentas. Así que aquí me tienes otra vez, de lunes a viernes
@@ -591,8 +591,9 @@ writing:
 
           Por todo ello, le ruego que reconsidere su decisión. Le propongo que se ofrezcan vivienda y contratos estables a los médicos que acepten venir y que, mientras tanto, permanezca de guardia al menos una enfermera.
 
-          A la espera de su respuesta, la saluda atentamente,
+          Quedo a la espera de su respuesta.
 
+          Atentamente,
           Elena Lin
   - id: b2-exam-1-w2
     prompts:

@@ -16,7 +16,7 @@ reading:
 
           A finales de siglo, las administraciones comenzaron a rehabilitar algunos de los corrales que seguían en pie. El resultado ha sido desigual. Desde el punto de vista arquitectónico, pocos discuten la calidad de las obras; ahora bien, solo en contados casos se logró que permanecieran los inquilinos de siempre. En los demás, las viviendas han ido pasando a manos de profesionales con buenos ingresos o se ofrecen por noches a los visitantes.
 
-          Curiosamente, el modelo vuelve a despertar interés. El arquitecto Ismael Roldán acaba de diseñar para una cooperativa un edificio de veinte pisos, todos con cocina y baño propios, a los que únicamente se accede atravesando un patio común. «Es cierto que el patio refresca el ambiente, y lo agradecemos, pero lo que buscábamos era que resultara imposible llegar a casa sin saludar a nadie», señala. Con todo, Roldán desconfía de la nostalgia: «Aquella gente compartía porque no le quedaba más remedio. Nuestros clientes, que han pagado lo mismo que por un piso convencional, lo hacen porque quieren».
+          Curiosamente, el modelo vuelve a despertar interés. El arquitecto Ismael Roldán acaba de diseñar para una cooperativa un edificio de veinte viviendas, todas con cocina y baño propios, a las que únicamente se accede atravesando un patio común. «Es cierto que el patio refresca el ambiente, y lo agradecemos, pero lo que buscábamos era que resultara imposible llegar a casa sin saludar a nadie», señala. Con todo, Roldán desconfía de la nostalgia: «Aquella gente compartía porque no le quedaba más remedio. Nuestros clientes, que han pagado lo mismo que por un piso convencional, lo hacen porque quieren».
     items:
       - id: b2-exam-2-r1-1
         prompt: Según el texto, en el siglo XVI los corrales de vecinos…
@@ -67,7 +67,7 @@ reading:
         evidence: lo que buscábamos era que resultara imposible llegar a casa sin saludar a nadie
         explanation: "**lo que buscábamos** 點出真正的目的：讓住戶回家時一定會和人打招呼。中庭能降溫只是附帶的好處；住戶付的錢和一般公寓相同，並沒有比較便宜。"
   - id: b2-exam-2-r2
-    instructions: Va a leer cuatro textos en los que cuatro personas cuentan cómo volvieron a estudiar de adultas. Elija a qué persona corresponde cada pregunta.
+    instructions: Va a leer cuatro textos en los que cuatro personas cuentan cómo volvieron a estudiar en la edad adulta. Elija a qué persona corresponde cada pregunta.
     passages:
       - title: Rocío
         text: |-
@@ -116,7 +116,7 @@ reading:
         prompt: ¿Quién dice que prefiere la forma actual de enseñar a la de antes?
         answerKey: eusebio
         evidence: ahora hay que debatir, exponer en público e investigar en equipo, y así se aprende muchísimo más
-        explanation: Eusebio 拿從前（**en mis tiempos**）的聽寫、死背和現在的討論、報告相比，認為現在學到的多得多。Catalina 談的是遠距學習的利弊，並沒有比較今昔的教法。
+        explanation: Eusebio 拿從前（**en mis tiempos**）的抄筆記、死背和現在的討論、報告相比，認為現在學到的多得多。Catalina 談的是遠距學習的利弊，並沒有比較今昔的教法。
       - id: b2-exam-2-r2-7
         prompt: ¿Quién dice que su ejemplo ha influido en un familiar?
         answerKey: catalina
@@ -206,11 +206,11 @@ reading:
         text: |-
           Doña Elvira llegó a nuestra aldea de la sierra de Cazorla una tarde de octubre, montada en una mula y con dos maletas llenas de libros. Los tres maestros anteriores se habían marchado antes de Navidad, de modo que nadie esperaba que aquella señorita de ciudad [1] mucho más. La escuela, [2] tejado llevaba años sin repararse, era un antiguo almacén de grano donde llovía casi tanto como en la calle. Ella la examinó despacio, como si [3] pensando en comprarla, y anunció que, mientras no la arreglaran, daríamos clase en el monte.
 
-          Al principio los padres se [4] furiosos. Estaban convencidos [5] allí arriba no haríamos más que perder el tiempo y romper las alpargatas. Pero, por mucho que protestaron, la maestra no cedió. Aprendimos a multiplicar contando piñas, y a dibujar mapas siguiendo el curso de los arroyos. No nos pedía que repitiéramos la lección, [6] le hiciéramos preguntas, y cuanto más difíciles eran, más contenta parecía. Cuando ignoraba una respuesta, lo confesaba sin ninguna vergüenza y la buscaba por la noche en sus libros.
+          Al principio los padres se [4] furiosos. Estaban convencidos de que allí arriba no haríamos más que perder el tiempo y romper las alpargatas. Pero, por [5] que protestaron, la maestra no cedió. Aprendimos a multiplicar contando piñas, y a dibujar mapas siguiendo el curso de los arroyos. No nos pedía que repitiéramos la lección, [6] le hiciéramos preguntas, y cuanto más difíciles eran, más contenta parecía. Cuando ignoraba una respuesta, lo confesaba sin ninguna vergüenza y la buscaba por la noche en sus libros.
 
           Yo tenía entonces once años y un cuaderno en [7] dibujaba a escondidas todos los pájaros que veía. Una mañana, al cruzar el río, se [8] cayó del bolsillo sin que yo lo notara, y fue ella quien lo recogió. Pasó las hojas en silencio, una por una. Todavía recuerdo [9] nerviosa que estaba yo, segura de que iba a castigarme. Sin embargo, aquel mismo domingo se presentó en casa para pedirles a mis padres que me mandaran al instituto de Baeza.
 
-          Mi padre contestó que los estudios no eran cosa de pobres y que contaba [10] mi ayuda para la aceituna. Ella volvió al domingo siguiente, y al otro, y al otro, hasta que el hombre, agotado, acabó [11] su permiso, a condición de que yo [12] a la aldea todos los inviernos para la cosecha. Me dijeron que me habían concedido una beca. Tardé treinta años en averiguar que tal beca nunca existió y que mis gastos se pagaban, mes a mes, con el sueldo de la maestra.
+          Mi padre contestó que los estudios no [10] cosa de pobres y que contaba con mi ayuda para la aceituna. Ella volvió al domingo siguiente, y al otro, y al otro, hasta que el hombre, agotado, acabó [11] su permiso, a condición de que yo [12] a la aldea todos los inviernos para la cosecha. Me dijeron que me habían concedido una beca. Tardé treinta años en averiguar que tal beca nunca existió y que mis gastos se pagaban, mes a mes, con el sueldo de la maestra.
 
           Para entonces ya era tarde para darle las gracias. Hoy, después de toda una vida dedicada a estudiar las aves, me pregunto a menudo qué habría sido de mí si aquella mañana no [13] el cuaderno. La aldea está abandonada, pero me cuentan que la escuela sigue en pie. La próxima primavera, en cuanto se [14] la nieve de los caminos, subiré a enseñársela a mis nietos.
     items:
@@ -244,11 +244,11 @@ reading:
         grammarId: change-verbs-state
       - id: b2-exam-2-r4-5
         prompt: Hueco 5
-        answer: de que
-        distractors: [en que, con que]
-        evidence: Estaban convencidos de que allí arriba no haríamos más que perder el tiempo
-        explanation: 「確信某事」是 estar convencido de algo，後面接子句時介系詞仍要保留，所以是 **de que**。確信的內容不能用 en 或 con 引出。
-        grammarId: que-vs-de-que
+        answer: mucho
+        distractors: [muy, tanto]
+        evidence: por mucho que protestaron, la maestra no cedió
+        explanation: 「por **mucho** que＋動詞」表示「不管再怎麼……」。por muy 和 que 之間必須有形容詞或副詞；por tanto 是「因此」，不能表示讓步。
+        grammarId: concession-intensive
       - id: b2-exam-2-r4-6
         prompt: Hueco 6
         answer: sino que
@@ -279,11 +279,11 @@ reading:
         grammarId: neuter-lo
       - id: b2-exam-2-r4-10
         prompt: Hueco 10
-        answer: con
-        distractors: [en, de]
-        evidence: contaba con mi ayuda para la aceituna
-        explanation: contar **con** 是「指望、仰賴」，父親指望她幫忙採橄欖。意思相近的 confiar 接 en、depender 接 de，但 contar 表示這個意思時只接 con。
-        grammarId: prepositional-verbs
+        answer: eran
+        distractors: [fueran, estaban]
+        evidence: Mi padre contestó que los estudios no eran cosa de pobres
+        explanation: 父親的原話是 Los estudios no son cosa de pobres，用過去時態轉述時，son 要改成 **eran**。他是在陳述看法，不是提出要求，所以不用虛擬式 fueran；cosa de pobres 是名詞片語，不能搭配 estaban。
+        grammarId: reported-speech-backshift
       - id: b2-exam-2-r4-11
         prompt: Hueco 11
         answer: dando
@@ -379,7 +379,7 @@ listening:
       - id: b2-exam-2-l1-6
         script:
           - { speaker: Hombre, voice: male, text: "¿Qué tal por Doñana? ¿Visteis algún lince?" }
-          - { speaker: Mujer, voice: female, text: "Ni rastro, aunque la guía ya nos había avisado de que no nos hiciéramos ilusiones. Y nos levantamos a las cinco, ¿eh? Ahora, solo por ver amanecer entre miles de flamencos, volvería a pegarme el madrugón mañana mismo." }
+          - { speaker: Mujer, voice: female, text: "Ni rastro, aunque la guía ya nos había dicho que no nos hiciéramos ilusiones. Y nos levantamos a las cinco, ¿eh? Ahora, solo por ver amanecer entre miles de flamencos, volvería a pegarme el madrugón mañana mismo." }
           - { speaker: Hombre, voice: male, text: "¡Qué envidia me das!" }
         prompt: Respecto a la excursión, la mujer…
         answer: considera que el esfuerzo mereció la pena.
@@ -392,7 +392,7 @@ listening:
     instructions: Va a escuchar una conversación entre dos amigos, Gonzalo y Nayra, que se encuentran en Las Palmas de Gran Canaria. Indique si cada enunciado se refiere a Gonzalo, a Nayra o a ninguno de los dos.
     script:
       - { speaker: Gonzalo, voice: male, text: "¡Nayra, cuánto tiempo! Te hacía ya viviendo en el campo, en la casa que te dejó tu abuela." }
-      - { speaker: Nayra, voice: female, text: "¡Ojalá! Los albañiles me juraron que acabarían en marzo, estamos en junio y todavía no tengo ni cocina. Menos mal que, por lo menos, están respetando el presupuesto." }
+      - { speaker: Nayra, voice: female, text: "¡Ojalá! Los albañiles me juraron que acabarían en marzo, estamos en junio y todavía no tengo ni cocina. Menos mal que, de momento, están respetando el presupuesto." }
       - { speaker: Gonzalo, voice: male, text: "¿Y mientras tanto? ¿Has vuelto con tus padres?" }
       - { speaker: Nayra, voice: female, text: "Me lo ofrecieron, pero acabaríamos discutiendo a diario. Estoy en el sofá de una compañera de trabajo. ¿Y tú? ¿Sigues al lado de la playa?" }
       - { speaker: Gonzalo, voice: male, text: "Ahí sigo. Pensaba que al renovar el contrato me pedirían un dineral, como a todo el mundo, pero el casero me lo ha dejado igual. Lo malo es que han abierto una terraza justo debajo y no pego ojo hasta las dos." }

@@ -138,7 +138,7 @@ reading:
 
           Las consecuencias van mucho más allá de la pérdida de empleos. Cuando ningún periodista asiste a las reuniones del ayuntamiento ni revisa sus contratos, los gobernantes se sienten menos vigilados y tienden a gastar peor. [3] Al no conocer a los candidatos ni sus propuestas, votan menos y participan poco en los asuntos comunes. Además, el vacío lo llenan enseguida los rumores, que saltan de móvil en móvil sin que nadie los compruebe.
 
-          No obstante, hay quien se niega a aceptar esta situación. Es el caso de Pilar Gascón, que dejó su puesto en un diario de Barcelona para fundar un semanario en la sierra donde nació. [4] «Tenían parte de razón, porque el primer año no pude pagarme un sueldo», admite entre risas. Hoy, en cambio, cuenta con mil cuatrocientos suscriptores y ha contratado a dos redactores jóvenes.
+          No obstante, hay quien se niega a aceptar esta situación. Es el caso de Teresa Lahoz, que dejó su puesto en un diario de Barcelona para fundar un semanario en la sierra donde nació. [4] «Tenían parte de razón, porque el primer año no pude pagarme un sueldo», admite entre risas. Hoy, en cambio, cuenta con mil cuatrocientos suscriptores y ha contratado a dos redactores jóvenes.
 
           Lo curioso es que casi la mitad de esos lectores no reside en la comarca. [5] Para ellos, enterarse de que han arreglado la fuente o de que ha nacido una niña es una manera de seguir perteneciendo al lugar. Suelen preferir la edición digital, mientras que los que se quedaron esperan cada viernes la de papel, que reparte el panadero con su furgoneta.
 
@@ -155,7 +155,7 @@ reading:
       - key: emigrantes
         text: Se trata de personas que emigraron hace décadas a la ciudad.
       - key: alcalde
-        text: Gascón, por el contrario, se cruza con el alcalde hasta en la farmacia.
+        text: Lahoz, por el contrario, se cruza con el alcalde hasta en la farmacia.
       - key: ayudas
         text: Dichas ayudas, en cambio, solo se conceden a los diarios nacionales.
       - key: director
@@ -189,14 +189,14 @@ reading:
       - id: b2-exam-3-r3-6
         prompt: Hueco 6
         answerKey: alcalde
-        evidence: Gascón, por el contrario, se cruza con el alcalde hasta en la farmacia. Ella asegura que esos encuentros
-        explanation: "**por el contrario** 把首都的記者和 Gascón 對照；後一句的 Ella 指 Gascón，**esos encuentros** 則指她常和鎮長碰面這件事。其他片段都沒有提到任何碰面的情況。"
+        evidence: Lahoz, por el contrario, se cruza con el alcalde hasta en la farmacia. Ella asegura que esos encuentros
+        explanation: "**por el contrario** 把首都的記者和 Lahoz 對照；後一句的 Ella 指 Lahoz，**esos encuentros** 則指她常和鎮長碰面這件事。其他片段都沒有提到任何碰面的情況。"
   - id: b2-exam-3-r4
     instructions: Va a leer un fragmento de un relato en el que la narradora recuerda a su tía, telefonista en un pueblo de Aragón. Elija la opción correcta para cada hueco.
     passages:
       - title: La centralita
         text: |-
-          Durante treinta y dos años, todas las conversaciones telefónicas de mi pueblo pasaron por las manos de mi tía Orosia. La centralita ocupaba la planta baja de una casa estrecha [1] ventanas daban a la plaza, de modo que mi tía no solo oía cuanto se decía en el valle, [2] también veía quién entraba en el café y a qué hora salía. Otra, en su lugar, se habría [3] en la persona más temida de la comarca. Ella, en cambio, saludaba a los vecinos como si no [4] nada de sus deudas ni de sus amores.
+          Durante treinta y dos años, todas las conversaciones telefónicas de mi pueblo pasaron por las manos de mi tía Orosia. La centralita ocupaba la planta baja de una casa estrecha [1] ventanas daban a la plaza, de modo que mi tía no solo oía [2] se decía en el valle, sino que también veía quién entraba en el café y a qué hora salía. Otra, en su lugar, se [3] en la persona más temida de la comarca. Ella, en cambio, saludaba a los vecinos como si no [4] nada de sus deudas ni de sus amores.
 
           Yo pasaba con ella los veranos. No recuerdo bien mi edad, pero [5] unos nueve años la primera vez que me dejó sentarme frente a aquel mueble lleno de cables y agujeros. Antes me exigió que le [6] una cosa: lo que entrara por mis oídos no saldría jamás por mi boca. Dije que sí sin pensarlo, porque aún no me daba cuenta [7] guardar un secreto puede pesar más que un saco de trigo.
 
@@ -217,18 +217,18 @@ reading:
         grammarId: relative-cuyo
       - id: b2-exam-3-r4-2
         prompt: Hueco 2
-        answer: sino que
-        distractors: [pero, mientras que]
-        evidence: no solo oía cuanto se decía en el valle, sino que también veía
-        explanation: 「不但……而且……」是 no solo… sino (que) también…，後面接變位動詞 veía，所以用 **sino que**。pero 和 mientras que 表示轉折或對比，都不能和 no solo 搭配。
-        grammarId: pero-vs-sino
+        answer: lo que
+        distractors: [lo cual, el cual]
+        evidence: mi tía no solo oía lo que se decía en el valle
+        explanation: 空格前沒有先行詞，表示「（大家）所說的話」要用 **lo que**。lo cual 和 el cual 都必須有先行詞：前者指前面提過的整件事，後者指陽性單數名詞。
+        grammarId: relative-without-antecedent
       - id: b2-exam-3-r4-3
         prompt: Hueco 3
-        answer: convertido
-        distractors: [hecho, llegado]
-        evidence: se habría convertido en la persona más temida de la comarca
-        explanation: 空格後有介系詞 en，表示「變成」的是 **convertirse en**。hacerse 直接接名詞或形容詞，不加 en；llegar 則要說 llegar a ser，而且不帶 se。
-        grammarId: change-verbs-identity
+        answer: habría convertido
+        distractors: [haya convertido, habrá convertido]
+        evidence: Otra, en su lugar, se habría convertido en la persona más temida de la comarca
+        explanation: Otra, en su lugar（換作是別人）是與過去事實相反的假設，結果要用 **habría convertido**。haya convertido 是虛擬式現在完成式，不能單獨當這個句子的主要動詞；habrá convertido 表示將來會完成或推測已經發生，不能表示沒有實現的事。
+        grammarId: conditional-perfect
       - id: b2-exam-3-r4-4
         prompt: Hueco 4
         answer: supiera
@@ -355,7 +355,7 @@ listening:
         answer: todavía no ha tomado una decisión.
         distractors: [estaba segura de conseguir la beca., su padre prefiere que se quede con él.]
         evidence: no paro de darle vueltas … tengo hasta el lunes para contestar
-        explanation: "**darle vueltas** 是「反覆考慮」，她星期一之前才要答覆，可見還沒決定。la daba por perdida 表示她原本以為拿不到獎學金；父親則一直勸她不要放棄。"
+        explanation: "**darle vueltas** 是「反覆考慮」，答覆的期限是星期一，可見她還沒決定。la daba por perdida 表示她原本以為拿不到獎學金；父親則一直勸她不要放棄。"
       - id: b2-exam-3-l1-6
         script:
           - { speaker: Hombre, voice: male, text: "Señora, la caldera tiene arreglo, pero la pieza tardaría quince días y le saldría por un ojo de la cara. Yo que usted, con los años que tiene el aparato, no me gastaría ni un euro más en él." }
@@ -645,7 +645,7 @@ writing:
         modelAnswer: |-
           Una noche entre científicos
 
-          El viernes pasado, un centenar de investigadores convirtió el puerto en un enorme laboratorio al aire libre. Confieso que fui solo porque mi sobrina insistió en que la acompañara, ya que las ciencias nunca se me han dado bien.
+          El viernes pasado, un centenar de investigadores convirtió el puerto en un enorme laboratorio al aire libre. Confieso que fui únicamente porque mi sobrina insistió en que la acompañara, ya que las ciencias nunca se me han dado bien.
 
           Nada más llegar, me sorprendió lo animado que estaba todo: había niños con bata, abuelos haciendo preguntas y jóvenes aplaudiendo a unos robots submarinos. Lo que más me impresionó fue observar la Luna. Una astrónoma nos describió sus cráteres como si fueran las calles de su barrio.
 

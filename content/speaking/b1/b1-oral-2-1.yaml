@@ -12,7 +12,7 @@ prompts:
   - es: Compare la vida en una ciudad y en un pueblo.
     zh: 比較城市和鄉下的生活。
   - es: Comente la situación en su país y proponga alguna mejora.
-    zh: 談談你的國家的情況，並提出改善的建議。
+    zh: 談談你們國家的情況，並提出改善的建議。
 examinerRole: Eres el examinador y conversas de usted con el candidato sobre la vida en las ciudades y en los pueblos. Empiezas por su experiencia y después le pides su opinión. Haces las preguntas de una en una y, si la respuesta es muy corta, pides una razón o un ejemplo.
 examinerQuestions:
   - ¿Dónde pasó usted su infancia? ¿Cómo era ese lugar?

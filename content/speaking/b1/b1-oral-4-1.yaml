@@ -33,7 +33,7 @@ modelAnswer: >-
   ¿Quince días? Lo siento, pero no puedo esperar tanto. Es que soy guía turística
   y mis clientes me llaman a todas horas. Como es un teléfono nuevo, prefiero que me lo cambien
   por otro o que me devuelvan el dinero.
-  Bueno, me gustaba más el negro, pero el color me da igual. Lo importante es que funcione,
+  Bueno, me gustaba más el negro, pero el color es lo de menos. Lo importante es que funcione,
   así que me llevo el blanco.
   Sí, una cosa más: ¿le importaría ayudarme a pasar los contactos y las fotos al móvil nuevo?
   Muchas gracias, ha sido usted muy amable.

@@ -10,7 +10,7 @@ prompts:
   - es: Diga que ha perdido un libro y pida disculpas.
     zh: 告訴對方你弄丟了一本書，並道歉。
   - es: Cuente cómo lo perdió y qué ha hecho para encontrarlo.
-    zh: 說說書是怎麼弄丟的，以及你怎麼找過。
+    zh: 說說書是怎麼弄丟的，以及你為了找回來做過哪些事。
   - es: Pregunte cómo puede solucionarlo y elija una opción.
     zh: 詢問可以怎麼處理，並選擇一種方式。
   - es: Pida que le presten otro libro y explique para qué lo necesita.

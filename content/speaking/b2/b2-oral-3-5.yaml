@@ -38,7 +38,7 @@ modelAnswer: >-
   No obstante, pienso que surgirán otras nuevas, como ocurrió cuando llegaron los ordenadores. Lo importante es que se ayude
   a los trabajadores a adaptarse.
   El dato más significativo, a mi modo de ver, es que solo el ocho por ciento está tranquilo. Dicho de otro modo,
-  más de nueve de cada diez personas ven algún peligro, de ahí que hagan falta leyes claras.
+  más de nueve de cada diez personas ven algún peligro; de ahí que hagan falta leyes claras.
   Tengo la impresión de que en Taiwán somos algo más optimistas. Como la industria tecnológica tiene tanto peso en nuestra economía,
   mucha gente considera la inteligencia artificial una oportunidad más que una amenaza.
   Yo la utilizo a menudo para resumir documentos u organizar viajes, y me ahorra muchísimo tiempo. Sin embargo, nunca dejaría

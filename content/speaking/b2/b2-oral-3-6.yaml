@@ -37,7 +37,7 @@ modelAnswer: >-
   Según el gráfico, cuatro de cada diez jóvenes ponen la sinceridad por encima de todo. En teoría estoy de acuerdo,
   aunque en la práctica a nadie le sienta bien que lo critiquen. Creo que hay que decir la verdad, siempre y cuando se haga con cariño.
   En lo que sí coincido con ellos es en dejar los gustos para el final. A mi mejor amiga le apasiona la montaña,
-  mientras que yo no la soporto, y llevamos quince años siendo inseparables.
+  mientras que yo prefiero la ciudad, y llevamos quince años siendo inseparables.
   En Taiwán probablemente ganaría el apoyo, que aquí obtiene alrededor de una cuarta parte de los votos. Solemos ser menos directos
   que los españoles y preferimos demostrar el afecto con hechos.
   Por último, está claro que la edad influye. A los veinte años quieres un grupo grande con el que divertirte,
