@@ -350,7 +350,7 @@ listening:
         prompt: Mensaje 4
         answerKey: habitacion
         evidence: Una doble con baño para tres noches
-        explanation: 櫃檯人員說的 **una doble con baño** 是附衛浴的雙人房，「三個晚上」和「鑰匙」也都指向飯店房間。205 是房號，不是車次或班機號碼。
+        explanation: 櫃台人員說的 **una doble con baño** 是附衛浴的雙人房，「三個晚上」和「鑰匙」也都指向飯店房間。205 是房號，不是車次或班機號碼。
       - id: a1-exam-1-l2-5
         script:
           - { speaker: Mujer, voice: female, text: "Esto es muy bueno para el dolor de cabeza. Tiene que tomar una pastilla con agua después del desayuno y otra antes de dormir." }

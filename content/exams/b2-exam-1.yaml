@@ -272,7 +272,7 @@ reading:
         answer: sino que
         distractors: [pero, mientras que]
         evidence: no solo dudaron de la antigüedad de las figuras, sino que llegaron a insinuar
-        explanation: 前面有 no solo（不僅），後面又是變位動詞 llegaron，所以用 **sino que**（甚至還）。pero 表示轉折，mientras que 表示對比，都不能和 no solo 呼應。
+        explanation: 前面有 no solo（不僅），後面又是變化後的動詞 llegaron，所以用 **sino que**（甚至還）。pero 表示轉折，mientras que 表示對比，都不能和 no solo 呼應。
         grammarId: pero-vs-sino
       - id: b2-exam-1-r4-11
         prompt: Hueco 11

@@ -50,7 +50,7 @@ exercises:
   - id: basic-word-order-2
     type: choice
     prompt: Marta y Luis ___ un piso.
-    translation: 瑪爾塔和路易斯在找公寓。
+    translation: 瑪塔和路易斯在找公寓。
     answer: buscan
     distractors: [busca, buscamos]
     explanation: Marta y Luis 相當於 ellos，所以用 **buscan**；busca 只能配單數主詞，buscamos 的主詞要包含「我」。

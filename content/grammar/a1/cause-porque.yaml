@@ -11,7 +11,7 @@ points:
   - 問「為什麼」用 **por qué**，分開寫，而且有重音符號。中文說「安娜為什麼……」，西班牙文則把 por qué 放在句首，主詞通常移到動詞後面：¿**Por qué** no come Ana?
   - 說「因為」用 **porque**，連著寫，沒有重音符號。回答問題時可以直接用它開頭：**Porque** no tiene hambre。
   - 中文習慣「因為……所以……」，西班牙文通常先說結果，再用 porque 帶出原因，而且「所以」不翻出來：No voy **porque** tengo clase。
-  - porque 後面要接有變位動詞的子句，不能只接名詞或原形動詞。「因為工作很多」是 **porque tengo** mucho trabajo，不說 ~~porque mucho trabajo~~。
+  - porque 後面要接有變化後的動詞的子句，不能只接名詞或原形動詞。「因為工作很多」是 **porque tengo** mucho trabajo，不說 ~~porque mucho trabajo~~。
   - "**por qué no** 開頭的問句也常用來提議，相當於「要不要……？」：¿**Por qué no** tomamos un café?"
 table:
   columns: [比較, por qué, porque]
@@ -58,7 +58,7 @@ exercises:
     translation: 我因為要開會，所以不能去看電影。
     answer: tengo una reunión
     distractors: [tener una reunión, de una reunión]
-    explanation: porque 後面要有變位動詞，所以用 **tengo** una reunión；不能接原形動詞 tener，也不能接 de 加名詞。
+    explanation: porque 後面要有變化後的動詞，所以用 **tengo** una reunión；不能接原形動詞 tener，也不能接 de 加名詞。
   - id: cause-porque-4
     type: choice
     prompt: 「因為我住得很遠，所以我有車」的西班牙文怎麼說？

@@ -29,7 +29,7 @@ examples:
   - es: Dos cervezas y **unas** aceitunas, por favor.
     zh: 請給我們兩杯啤酒和一些橄欖。
   - es: Es **un** regalo para Marta.
-    zh: 這是一份要給瑪爾塔的禮物。
+    zh: 這是一份要給瑪塔的禮物。
 mistake:
   incorrect: Uno café, por favor.
   correct: Un café, por favor.

@@ -42,7 +42,7 @@ exercises:
   - id: noun-complements-1
     type: choice
     prompt: Esta es la mochila ___ Marta.
-    translation: 這是瑪爾塔的背包。
+    translation: 這是瑪塔的背包。
     answer: de
     distractors: [con, y]
     explanation: 表示擁有者用 **de**；con 是「附有、和……一起」，y 是「和」，都不能表示東西屬於誰。

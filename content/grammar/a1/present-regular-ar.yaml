@@ -28,7 +28,7 @@ examples:
   - es: ¡**Cocinas** muy bien!
     zh: 你真會做菜！
   - es: Marta **trabaja** en un hospital.
-    zh: 瑪爾塔在一家醫院工作。
+    zh: 瑪塔在一家醫院工作。
   - es: "**Compramos** la fruta en el mercado."
     zh: 我們都在市場買水果。
   - es: Vosotros **cenáis** muy tarde.

@@ -12,13 +12,13 @@ points:
   - 中文常把兩個動作直接連著說，例如「用手機聽音樂」，西班牙文卻不能省略 para：Uso el móvil **para escuchar** música。
   - 目的通常放在後半句，也可以移到句首，這時習慣用逗號隔開：**Para viajar**, necesito el pasaporte。
   - 要說「為了不……、免得……」，把 no 放在 para 和原形動詞之間：Voy en taxi **para no llegar** tarde。
-  - 問目的或用途用 **para qué**，回答用 para 加原形動詞；問原因用 por qué，回答用 porque 加變位動詞。比較：Trabajo **para ganar** dinero、Trabajo **porque necesito** dinero。
+  - 問目的或用途用 **para qué**，回答用 para 加原形動詞；問原因用 por qué，回答用 porque 加變化後的動詞。比較：Trabajo **para ganar** dinero、Trabajo **porque necesito** dinero。
 table:
   columns: [比較, 目的, 原因]
   rows:
     - [提問, "¿**Para qué**?", "¿Por qué?"]
     - [回答, "**para**", porque]
-    - [後面接, 原形動詞, 變位動詞]
+    - [後面接, 原形動詞, 變化後的動詞]
     - [例子, "**para** viajar", porque viajo]
 examples:
   - es: Estudio español **para trabajar** en España.
@@ -51,14 +51,14 @@ exercises:
     translation: 我打電話到餐廳訂位。
     answer: para
     distractors: [porque, pero]
-    explanation: 訂位是打電話的目的，原形動詞前面用 **para**；porque 要接變位動詞，pero 表示轉折。
+    explanation: 訂位是打電話的目的，原形動詞前面用 **para**；porque 要接變化後的動詞，pero 表示轉折。
   - id: purpose-para-infinitive-3
     type: choice
     prompt: Marta estudia mucho ___ quiere ser médica.
-    translation: 瑪爾塔很用功，因為她想當醫生。
+    translation: 瑪塔很用功，因為她想當醫生。
     answer: porque
     distractors: [para, para qué]
-    explanation: quiere 是變位動詞，前面要用 **porque**；如果用 para，就得說 para ser médica。para qué 只用來發問。
+    explanation: quiere 是變化後的動詞，前面要用 **porque**；如果用 para，就得說 para ser médica。para qué 只用來發問。
   - id: purpose-para-infinitive-4
     type: choice
     prompt: Comemos en casa ___ mucho dinero.

@@ -10,7 +10,7 @@ patterns:
 points:
   - "**querer** 加原形動詞表示「想做、要做」：**Quiero** descansar。它也可以直接接名詞：**Quiero** un café；用在問句裡常常是邀請：¿**Quieres** ir al cine?"
   - "**poder** 加原形動詞表示「能、可以」：Hoy no **puedo** ir。問句可以用來徵求許可：¿**Puedo** entrar?，或請別人幫忙：¿**Puedes** abrir la puerta?"
-  - 只有 querer 或 poder 隨主詞變化，第二個動詞維持原形，中間不加 a 或 de。「不想」「不能」的 no 放在變位動詞前面：No **queremos comer**。
+  - 只有 querer 或 poder 隨主詞變化，第二個動詞維持原形，中間不加 a 或 de。「不想」「不能」的 no 放在變化後的動詞前面：No **queremos comer**。
   - 這兩個動詞的字尾和規則的 -er 動詞相同，但字根會變：quer- 變成 quier-，pod- 變成 pued-。只有 nosotros 和 vosotros 的字根不變：**queremos**、**podéis**。
 table:
   columns: [人稱, querer, poder]
@@ -95,4 +95,4 @@ exercises:
       - No podemos ir a la fiesta.
       - A la fiesta no podemos ir.
       - Ir a la fiesta no podemos.
-    explanation: 「不能」的 no 放在變位動詞 **podemos** 前面，原形動詞 ir 通常緊接在後。
+    explanation: 「不能」的 no 放在變化後的動詞 **podemos** 前面，原形動詞 ir 通常緊接在後。

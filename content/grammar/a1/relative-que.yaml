@@ -11,7 +11,7 @@ points:
   - que 可以指人，也可以指事物；它不分陰陽性與單複數，也沒有重音符號：el chico **que** canta、las tiendas **que** abren hoy。
   - que 前面被修飾的名詞叫做先行詞。先行詞是子句的主詞時，動詞跟著它變化：los niños que **leen**（看書的孩子們）；是受詞時，動詞跟著做動作的人變化：los libros que **leo**（我看的書）。
   - que 不能省略。子句另有主詞時，那個主詞常放在動詞後面：la música **que** escucha mi padre（我爸爸聽的音樂）。
-  - 中文的「的」不一定是 de。用名詞來修飾時用 **de**：el tren **de** Sevilla；用有變位動詞的子句來修飾時用 **que**：el tren **que** va a Sevilla。
+  - 中文的「的」不一定是 de。用名詞來修飾時用 **de**：el tren **de** Sevilla；用有變化後的動詞的子句來修飾時用 **que**：el tren **que** va a Sevilla。
 table:
   columns: [中文, 先行詞, 關係子句]
   rows:
@@ -43,7 +43,7 @@ exercises:
     translation: 我有一個會彈鋼琴的鄰居。
     answer: que
     distractors: [de, qué]
-    explanation: toca el piano 是修飾 vecino 的子句，用 **que** 連接；de 不能直接接變位動詞，qué 是疑問詞。
+    explanation: toca el piano 是修飾 vecino 的子句，用 **que** 連接；de 不能直接接變化後的動詞，qué 是疑問詞。
   - id: relative-que-2
     type: choice
     prompt: Las chicas que ___ en esta tienda son muy simpáticas.

@@ -33,7 +33,7 @@ examples:
   - es: ¿Vosotros **sois** hermanos?
     zh: 你們是兄弟嗎？
   - es: Marta y Raúl **son** de Zaragoza.
-    zh: 瑪爾塔和勞爾是薩拉戈薩人。
+    zh: 瑪塔和勞爾是薩拉戈薩人。
 mistake:
   incorrect: Soy Taiwán.
   correct: Soy de Taiwán.

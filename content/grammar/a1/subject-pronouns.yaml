@@ -11,7 +11,7 @@ points:
   - 主格人稱代名詞就是當主詞的「我、你、他」：**yo**、**tú**、**él**。中文的「他」和「她」同音，西班牙文的 **él** 和 **ella** 卻連說話時也要分清楚。
   - 「我們、你們、他們」也分性別：全是女性時用 **nosotras**、**vosotras**、**ellas**；全是男性或有男有女時，用 **nosotros**、**vosotros**、**ellos**。
   - 動詞會隨人稱變化，例如 **soy** 就是「我是」，**eres** 就是「你是」。看動詞就知道主詞是誰，所以代名詞通常省略：**Soy** Ana（我是安娜）。
-  - 要對比、強調，或是不說就分不清指誰的時候，才把代名詞說出來：**Yo** soy Ana y **ella** es Marta（我是安娜，她是瑪爾塔）。
+  - 要對比、強調，或是不說就分不清指誰的時候，才把代名詞說出來：**Yo** soy Ana y **ella** es Marta（我是安娜，她是瑪塔）。
   - 主詞是事物時，中文的「它」不必翻出來，直接說動詞就好：¿El café? **Es** de Colombia（這咖啡嗎？它是哥倫比亞產的）。
 table:
   columns: [中文, 代名詞, 動詞「是」]
@@ -50,7 +50,7 @@ exercises:
   - id: subject-pronouns-2
     type: choice
     prompt: ___ son Marta, Eva y Carlos.
-    translation: 他們是瑪爾塔、艾娃和卡洛斯（兩女一男）。
+    translation: 他們是瑪塔、艾娃和卡洛斯（兩女一男）。
     answer: Ellos
     distractors: [Ellas, Nosotros]
     explanation: 有男有女時用陽性的 **ellos**，即使女性比較多也一樣；ellas 只能指全是女性的一群人，nosotros 則是「我們」。

@@ -70,7 +70,7 @@ exercises:
     type: cloze
     prompt: La recepcionista saluda ___ a todos los clientes.
     hint: amable 的副詞
-    translation: 櫃檯人員親切地向每位客人打招呼。
+    translation: 櫃台人員親切地向每位客人打招呼。
     answers: [amablemente]
     explanation: amable 陰陽性同形，直接加 -mente 就是 **amablemente**。
   - id: adverbs-of-manner-6

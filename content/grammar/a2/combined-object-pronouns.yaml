@@ -56,10 +56,10 @@ exercises:
   - id: combined-object-pronouns-3
     type: choice
     prompt: Este paraguas es de Marta. Mañana ___ devuelvo.
-    translation: 這把傘是瑪爾塔的，我明天還給她。
+    translation: 這把傘是瑪塔的，我明天還給她。
     answer: se lo
     distractors: [le lo, se la]
-    explanation: este paraguas 是陽性單數，用 lo 代替，不會因為瑪爾塔是女生就用 la；le 在 lo 前面必須改成 se，所以是 **se lo**。
+    explanation: este paraguas 是陽性單數，用 lo 代替，不會因為瑪塔是女生就用 la；le 在 lo 前面必須改成 se，所以是 **se lo**。
   - id: combined-object-pronouns-4
     type: choice
     prompt: 把 Les explico la lección a los alumnos 的兩個受詞都換成代名詞，哪一句正確？

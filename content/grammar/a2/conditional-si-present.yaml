@@ -28,7 +28,7 @@ examples:
   - es: Podéis dormir en mi casa **si perdéis** el último tren.
     zh: 你們如果沒趕上末班火車，可以睡我家。
   - es: "**Si necesita** algo, llame a recepción."
-    zh: 您如果有任何需要，請打電話到櫃檯。
+    zh: 您如果有任何需要，請打電話到櫃台。
   - es: "**Si** no **salimos** ya, vamos a llegar tarde."
     zh: 我們再不出門就要遲到了。
 mistake:

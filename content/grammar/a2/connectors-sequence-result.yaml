@@ -42,7 +42,7 @@ exercises:
   - id: connectors-sequence-result-1
     type: choice
     prompt: Marta ___ hace los deberes y luego ve la televisión.
-    translation: 瑪爾塔先寫功課，然後才看電視。
+    translation: 瑪塔先寫功課，然後才看電視。
     answer: primero
     distractors: [primera, primer]
     explanation: 表示「先」的 **primero** 是副詞，不隨主詞變化；primera 和 primer 是修飾名詞的序數。

@@ -23,7 +23,7 @@ table:
     - [想不通, "¡**Qué** raro!", 真奇怪！]
 examples:
   - es: ¡**Qué guapa** estás hoy, Marta!
-    zh: 瑪爾塔，你今天好漂亮！
+    zh: 瑪塔，你今天好漂亮！
   - es: ¡**Qué frío** hace en esta habitación!
     zh: 這個房間好冷啊！
   - es: ¡**Qué bien** cocina tu padre!

@@ -66,7 +66,7 @@ exercises:
   - id: imperative-tu-vosotros-4
     type: choice
     prompt: Marta, ___ a la panadería y compra una barra de pan.
-    translation: 瑪爾塔，妳去麵包店買一條長棍麵包。
+    translation: 瑪塔，妳去麵包店買一條長棍麵包。
     answer: ve
     distractors: [va, ven]
     explanation: ir 的 tú 命令式是 **ve**；va 是現在式第三人稱，ven 是 venir 的命令式，意思是「過來」。

@@ -32,7 +32,7 @@ examples:
   - es: Señores pasajeros, **tengan** cuidado con las puertas.
     zh: 各位旅客，請小心車門。
   - es: "**Pasen** y **dejen** las maletas en la recepción."
-    zh: 各位請進，行李請放在櫃檯。
+    zh: 各位請進，行李請放在櫃台。
 mistake:
   incorrect: Señora, espera usted un momento, por favor.
   correct: Señora, espere usted un momento, por favor.

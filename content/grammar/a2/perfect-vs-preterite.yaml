@@ -82,7 +82,7 @@ exercises:
     type: cloze
     prompt: Marta ha venido a Taiwán dos veces; la primera vez, en 2018, ___ con su madre.
     hint: venir，現在完成式或簡單過去式
-    translation: 瑪爾塔來過台灣兩次；第一次是二〇一八年，她和媽媽一起來的。
+    translation: 瑪塔來過台灣兩次；第一次是二〇一八年，她和媽媽一起來的。
     answers: [vino]
     explanation: 前半句計算到目前為止的經驗，用現在完成式；後半句指出過去的年份，要換成簡單過去式 **vino**。
   - id: perfect-vs-preterite-8

@@ -9,7 +9,7 @@ patterns:
   - 動詞 + **a** + alguien / nadie
   - "**a** + quién + 動詞"
 points:
-  - 直接受詞是動作直接涉及的對象，例如「等瑪爾塔」的「瑪爾塔」。它是特定的人時，前面要加 **a**：Espero **a** Marta；是事物或地方時則不加：Espero el autobús。
+  - 直接受詞是動作直接涉及的對象，例如「等瑪塔」的「瑪塔」。它是特定的人時，前面要加 **a**：Espero **a** Marta；是事物或地方時則不加：Espero el autobús。
   - 這個 **a** 在中文裡不必譯出。西班牙文的主詞也能放在動詞後面，所以要靠它分辨誰是受詞：Llama Ana 是「安娜打電話來」，Llama **a** Ana 是「他打電話給安娜」。
   - alguien、nadie、quién 當直接受詞時也要加 **a**：No veo **a** nadie、¿**A** quién buscas? 自己養的寵物通常也比照人：Baño **a** mi perro。a 遇到 el 照常縮合成 **al**。
   - 只說需要哪一類人、不指特定對象時，通常不加 a：Buscamos camareros。hay 後面不加 a；tener 表示「有」哪些親友時也不加：Tengo dos hermanos。

@@ -43,7 +43,7 @@ exercises:
   - id: ser-vs-estar-quality-state-1
     type: choice
     prompt: Marta no va a clase porque ___ enferma.
-    translation: 瑪爾塔生病了，所以不去上課。
+    translation: 瑪塔生病了，所以不去上課。
     answer: está
     distractors: [es, tiene]
     explanation: 生病是身體的狀態，用 **está**；es 用來說特質，tiene 則要接 fiebre（發燒）這類名詞。

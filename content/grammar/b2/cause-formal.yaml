@@ -38,7 +38,7 @@ examples:
 mistake:
   incorrect: Llegué tarde debido a había mucho tráfico.
   correct: Llegué tarde debido a que había mucho tráfico.
-  explanation: 中文的「由於」接名詞或句子都一樣，debido a 卻不能直接接有變位動詞的子句；要說 **debido a que** había mucho tráfico，或改用名詞 debido al tráfico。
+  explanation: 中文的「由於」接名詞或句子都一樣，debido a 卻不能直接接有變化後的動詞的子句；要說 **debido a que** había mucho tráfico，或改用名詞 debido al tráfico。
 exercises:
   - id: cause-formal-1
     type: choice
@@ -53,7 +53,7 @@ exercises:
     translation: 既然你們都來了，就留下來吃晚餐吧。
     answer: Ya que
     distractors: [Debido a, Así que]
-    explanation: 根據眼前的事實提出建議，用 **ya que**「既然」；debido a 不能直接接變位動詞，así que 引出的是結果而不是原因。
+    explanation: 根據眼前的事實提出建議，用 **ya que**「既然」；debido a 不能直接接變化後的動詞，así que 引出的是結果而不是原因。
   - id: cause-formal-3
     type: choice
     prompt: No podemos aceptar su solicitud, puesto que ___ dos documentos.
@@ -82,7 +82,7 @@ exercises:
     hint: 兩個字
     translation: 由於找不到工作，許多年輕人離開了村子。
     answers: [a que]
-    explanation: no encuentran trabajo 是有變位動詞的子句，所以要用 debido **a que**，a 和 que 都不能省略。
+    explanation: no encuentran trabajo 是有變化後的動詞的子句，所以要用 debido **a que**，a 和 que 都不能省略。
   - id: cause-formal-7
     type: cloze
     prompt: Dado que actualmente no ___ de habitaciones libres, le sugerimos otro hotel.

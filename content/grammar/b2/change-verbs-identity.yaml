@@ -31,7 +31,7 @@ examples:
   - es: La antigua estación **se ha convertido en** un centro cultural.
     zh: 舊車站變成了文化中心。
   - es: Empezó de recepcionista y **llegó a ser** directora del hotel.
-    zh: 她從櫃檯人員做起，一路當到飯店的總經理。
+    zh: 她從櫃台人員做起，一路當到飯店的總經理。
 mistake:
   incorrect: Tu primo se ha convertido muy antipático.
   correct: Tu primo se ha vuelto muy antipático.

@@ -32,7 +32,7 @@ examples:
   - es: "**Lo que** más echo de menos **es** la comida de mi madre."
     zh: 我最想念的是媽媽做的菜。
   - es: "**Es** a Marta **a quien** tienes que pedir perdón, no a mí."
-    zh: 你該道歉的對象是瑪爾塔，不是我。
+    zh: 你該道歉的對象是瑪塔，不是我。
   - es: No os quejéis, que **fuisteis** vosotros **los que** elegisteis la película.
     zh: 別抱怨了，電影可是你們自己選的。
 mistake:

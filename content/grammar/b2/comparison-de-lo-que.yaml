@@ -59,7 +59,7 @@ exercises:
     translation: 我今天比平常晚起床。
     answer: de lo
     distractors: [de lo que, del que]
-    explanation: 後面只有形容詞 habitual，所以用 **de lo**；de lo que 和 del que 後面都必須有變位動詞。
+    explanation: 後面只有形容詞 habitual，所以用 **de lo**；de lo que 和 del que 後面都必須有變化後的動詞。
   - id: comparison-de-lo-que-4
     type: choice
     prompt: Habéis traído más sillas ___ caben en el salón.

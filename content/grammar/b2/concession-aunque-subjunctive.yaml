@@ -52,7 +52,7 @@ exercises:
     translation: 即使居民抗議，工程仍會繼續進行。
     answer: a pesar de que
     distractors: [a pesar de, a no ser que]
-    explanation: 後面是有變位動詞的子句，所以用 **a pesar de que**；a pesar de 要接名詞或原形動詞，a no ser que 則是「除非」。
+    explanation: 後面是有變化後的動詞的子句，所以用 **a pesar de que**；a pesar de 要接名詞或原形動詞，a no ser que 則是「除非」。
   - id: concession-aunque-subjunctive-3
     type: choice
     prompt: Aunque me ___ el doble, no trabajaría de noche.

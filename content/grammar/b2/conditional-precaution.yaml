@@ -77,7 +77,7 @@ exercises:
     type: cloze
     prompt: En caso de que ___ ayuda, preguntad en recepción.
     hint: necesitar，vosotros
-    translation: 萬一你們需要協助，就去問櫃檯。
+    translation: 萬一你們需要協助，就去問櫃台。
     answers: [necesitéis, necesitarais, necesitaseis]
     explanation: en caso de que 接虛擬式，一般用現在式 **necesitéis**；覺得可能性很低時，也可以用 necesitarais 或 necesitaseis。
   - id: conditional-precaution-7

@@ -30,7 +30,7 @@ examples:
   - es: Dentro de cinco años **habremos terminado** de pagar la hipoteca.
     zh: 再過五年，我們就把房貸繳清了。
   - es: Marta no coge el teléfono; se **habrá quedado** sin batería.
-    zh: 瑪爾塔沒接電話，大概是手機沒電了吧。
+    zh: 瑪塔沒接電話，大概是手機沒電了吧。
   - es: ¿Dónde **habré puesto** las gafas?
     zh: 我到底把眼鏡放到哪裡去了？
   - es: Supongo que ya os **habréis enterado** de la noticia.

@@ -35,7 +35,7 @@ examples:
 mistake:
   incorrect: Buscamos un recepcionista sabiendo chino.
   correct: Buscamos un recepcionista que sepa chino.
-  explanation: 「會中文的櫃檯人員」是在限定名詞，不能用現在分詞，要用關係子句。人選還不確定，所以說 **que sepa** chino。
+  explanation: 「會中文的櫃台人員」是在限定名詞，不能用現在分詞，要用關係子句。人選還不確定，所以說 **que sepa** chino。
 exercises:
   - id: gerund-adverbial-1
     type: choice
@@ -57,7 +57,7 @@ exercises:
     translation: 他們通過了一項規範遠距工作的法律。
     answer: que regula
     distractors: [regulando, que regulando]
-    explanation: 說明是哪一種法律，要用關係子句 **que regula**。用 regulando 修飾 ley 不合規範；que 後面則需要變位動詞。
+    explanation: 說明是哪一種法律，要用關係子句 **que regula**。用 regulando 修飾 ley 不合規範；que 後面則需要變化後的動詞。
   - id: gerund-adverbial-4
     type: choice
     prompt: La pintora nació en Sevilla ___ a París treinta años después.

@@ -61,7 +61,7 @@ exercises:
     explanation: 敘述政府通過措施的動作要用 ser，過去分詞和 las medidas 一致，所以是 **sido aprobadas**。aprobado 沒有配合主詞；estado 表示狀態，不表示動作。
   - id: passive-ser-vs-estar-4
     type: choice
-    prompt: 「瑪爾塔獲贈一支手錶」的正確說法是哪一句？
+    prompt: 「瑪塔獲贈一支手錶」的正確說法是哪一句？
     answer: A Marta le regalaron un reloj.
     distractors: [Marta fue regalada un reloj., Marta estaba regalada un reloj.]
     explanation: 送出去的是手錶，Marta 是間接受詞，不能當 ser 或 estar 加過去分詞的主詞，所以要用主動句 **le regalaron**。

@@ -63,7 +63,7 @@ exercises:
     prompt: 朋友抱怨沒趕上火車，你回他 ¡Haber salido antes! 這句話是什麼意思？
     answer: 誰叫你不早點出門！
     distractors: [幸好你提早出門了！, 原來火車提早開了！]
-    explanation: 單獨使用的 **haber** + 過去分詞，是責備對方當初該做卻沒做。朋友其實沒有早出門，所以不是慶幸；「火車提早開了」則要用變位動詞，說 Ha salido antes。
+    explanation: 單獨使用的 **haber** + 過去分詞，是責備對方當初該做卻沒做。朋友其實沒有早出門，所以不是慶幸；「火車提早開了」則要用變化後的動詞，說 Ha salido antes。
   - id: perfect-infinitive-5
     type: cloze
     prompt: El niño reconoció ___ el cristal con el balón.

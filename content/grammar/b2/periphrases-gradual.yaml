@@ -12,7 +12,7 @@ points:
   - "**ir** + 現在分詞表示一步一步地進展，相當於「漸漸、陸續」，常搭配 poco a poco：**Voy entendiendo** la gramática（我漸漸懂文法了）。用在命令式時，常是「先開始做」的意思：**Ve poniendo** la mesa（你先擺餐具）。"
   - "**venir** + 現在分詞表示從過去一路持續或反覆到現在，很像中文的「……以來一直」：Lo **vengo diciendo** desde enero（我從一月以來就一直這麼說）。llevar 通常要說出持續多久，venir 則不一定。"
   - "**acabar** + 現在分詞表示經過一番過程後的結局，常和原先的打算不同，相當於「最後還是、到頭來」：**Acabó aceptando**（他最後還是接受了）。也可以說 terminó aceptando 或 acabó por aceptar，但別和表示「剛剛」的 acabar de 混淆。"
-  - 在這些句型裡，ir 和 venir 不表示真正的來去，人稱與時態都由第一個動詞表示。代名詞可以放在變位動詞前面，也可以接在現在分詞後面並加上重音符號：**Me voy acostumbrando** 或 **Voy acostumbrándome**。
+  - 在這些句型裡，ir 和 venir 不表示真正的來去，人稱與時態都由第一個動詞表示。代名詞可以放在變化後的動詞前面，也可以接在現在分詞後面並加上重音符號：**Me voy acostumbrando** 或 **Voy acostumbrándome**。
 table:
   columns: [著眼點, 例子, 中文]
   rows:

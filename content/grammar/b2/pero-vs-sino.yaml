@@ -6,12 +6,12 @@ titleZh: 「但是」與「而是」：pero、sino、sino que
 titleEs: Pero, sino y sino que
 patterns:
   - 否定的內容 + **sino** + 詞或片語
-  - 否定的內容 + **sino que** + 變位動詞
+  - 否定的內容 + **sino que** + 變化後的動詞
   - no solo + 第一項 + **sino también** + 第二項
 points:
   - pero 是「但是」：保留前面的話，再補充一個方向相反的資訊。前半句肯定或否定都可以：El piso no es grande, **pero** tiene mucha luz.
   - sino 是「而是」：先否定一個說法，再用正確的取代它，所以前面必須有否定。後面可以接名詞、形容詞、副詞、介系詞片語或原形動詞：No es de Sevilla, **sino** de Cádiz.
-  - 用來取代的內容是有變位動詞的子句時，要用 sino que：No compró el piso, **sino que** lo alquiló.
+  - 用來取代的內容是有變化後的動詞的子句時，要用 sino que：No compró el piso, **sino que** lo alquiló.
   - 「不但……而且……」是 no solo... sino también...：Habla no solo inglés, **sino también** alemán. 後半是子句時同樣要加 que：No solo canta, **sino que** también compone.
   - sino 是一個字；分開寫的 si no 是「如果不、不然」：Date prisa; **si no**, llegaremos tarde.
 table:
@@ -45,7 +45,7 @@ exercises:
     translation: 我點的不是茶，而是咖啡。
     answer: sino
     distractors: [pero, sino que]
-    explanation: 用名詞 un café 取代被否定的 un té，所以用 **sino**；pero 不能用來更正，sino que 後面要有變位動詞。
+    explanation: 用名詞 un café 取代被否定的 un té，所以用 **sino**；pero 不能用來更正，sino que 後面要有變化後的動詞。
   - id: pero-vs-sino-2
     type: choice
     prompt: No hablo portugués, ___ lo entiendo bastante bien.
@@ -59,7 +59,7 @@ exercises:
     translation: 物價並沒有下跌，反而上漲了。
     answer: sino que
     distractors: [pero que, sino también]
-    explanation: 用來更正的 han subido 是變位動詞，所以用 **sino que**；pero que 不能表示「而是」，sino también 要和 no solo 搭配。
+    explanation: 用來更正的 han subido 是變化後的動詞，所以用 **sino que**；pero que 不能表示「而是」，sino también 要和 no solo 搭配。
   - id: pero-vs-sino-4
     type: choice
     prompt: Apúntalo en la agenda; ___, lo vas a olvidar.
@@ -73,7 +73,7 @@ exercises:
     hint: pero、sino 或 sino que
     translation: 重要的不是獲勝，而是參與。
     answers: [sino]
-    explanation: participar 取代了 ganar；它是原形動詞，不是變位動詞，所以用 **sino**，不加 que。
+    explanation: participar 取代了 ganar；它是原形動詞，不是變化後的動詞，所以用 **sino**，不加 que。
   - id: pero-vs-sino-6
     type: cloze
     prompt: El hotel no estaba en el centro, ___ nos encantó.
@@ -87,10 +87,10 @@ exercises:
     hint: pero、sino 或 sino que
     translation: 運動不但能強化肌肉，還能改善心情。
     answers: [sino que]
-    explanation: no solo 要和 sino 搭配；後半句有變位動詞 mejora，所以用 **sino que**。
+    explanation: no solo 要和 sino 搭配；後半句有變化後的動詞 mejora，所以用 **sino que**。
   - id: pero-vs-sino-8
     type: order
     translation: 他沒有生氣，反而笑了。
     answers:
       - No se enfadó, sino que se rio.
-    explanation: 先用 no 否定 se enfadó；取代它的 se rio 是變位動詞，所以由 **sino que** 引出。
+    explanation: 先用 no 否定 se enfadó；取代它的 se rio 是變化後的動詞，所以由 **sino que** 引出。

@@ -10,7 +10,7 @@ points:
   - ser、estar、parecer 後面說明主詞身分、特質或狀態的部分叫主詞補語，不想重複時用 **lo** 代替：Parece fácil, pero no **lo** es。中文可以只說「其實不是」，西班牙文只要說出動詞，通常就得帶上 lo。
   - 這個 lo 是中性的，不隨陰陽性和單複數改變：¿Son enfermeras? → Sí, **lo** son。直接受格代名詞才需要變化：¿Conoces a las enfermeras? → Sí, **las** conozco。
   - lo 只代替補語，原本該用 ser 還是 estar 並不會改變：¿Eres tímida? → **Lo soy**；¿Estás cansada? → **Lo estoy**。
-  - lo 放在變位動詞前面，或接在原形動詞、現在分詞後面：Siempre **lo** ha sido、Quiere **serlo**、Sigue **siéndolo**。
+  - lo 放在變化後的動詞前面，或接在原形動詞、現在分詞後面：Siempre **lo** ha sido、Quiere **serlo**、Sigue **siéndolo**。
   - estar 表示位置時，地點不能用 lo 代替。回答 ¿Está Ana en casa? 要說 Sí, está，不說 ~~Sí, lo está~~。
 table:
   columns: [完整說法, 不重複的說法]
@@ -91,4 +91,4 @@ exercises:
     translation: 他們看起來很幸福，其實不然。（以 Parecen 開頭）
     answers:
       - Parecen felices, pero no lo son.
-    explanation: "**lo** 代替前面說過的 felices，放在 no 和變位動詞 son 之間。"
+    explanation: "**lo** 代替前面說過的 felices，放在 no 和變化後的動詞 son 之間。"

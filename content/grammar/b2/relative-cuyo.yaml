@@ -20,7 +20,7 @@ table:
     - [陰性, "**cuya** hija", "**cuyas** hijas"]
 examples:
   - es: Los pasajeros **cuyo** vuelo haya sido cancelado deben acudir al mostrador.
-    zh: 班機遭到取消的旅客，請至櫃檯辦理。
+    zh: 班機遭到取消的旅客，請至櫃台辦理。
   - es: Visitamos Burgos, **cuya** catedral es Patrimonio de la Humanidad.
     zh: 我們造訪了布哥斯，當地的主教座堂是世界遺產。
   - es: Es una pintora **cuyos** cuadros se exponen en toda Europa.

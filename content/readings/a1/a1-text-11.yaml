@@ -10,13 +10,13 @@ paragraphs:
     - es: Algunos llegan con sus maletas al hotel Dos Lunas, pero su nombre no está en el ordenador.
       zh: 有些人提著行李來到雙月飯店，電腦裡卻查不到他們的名字。
   - - es: «Usted tiene una habitación muy bonita, pero está en México», explica Sergio, el recepcionista.
-      zh: 「您訂的房間很漂亮，只不過是在墨西哥。」櫃檯人員塞爾希歐解釋。
+      zh: 「您訂的房間很漂亮，只不過是在墨西哥。」櫃台人員塞爾希歐解釋。
     - es: Allí hay otra ciudad que se llama Mérida, con otro hotel Dos Lunas.
       zh: 那裡也有一座叫梅里達的城市，也有一家雙月飯店。
     - es: La gente reserva por internet y no mira el país.
       zh: 大家上網訂房時，都沒注意是哪個國家。
   - - es: Entonces Sergio llama a Jimena, la recepcionista mexicana, y los dos cambian la reserva en cinco minutos.
-      zh: 這時塞爾希歐就會打電話給墨西哥那邊的櫃檯人員希梅娜，兩人五分鐘就把訂房改好。
+      zh: 這時塞爾希歐就會打電話給墨西哥那邊的櫃台人員希梅娜，兩人五分鐘就把訂房改好。
     - es: Hablan todas las semanas y ya son buenos amigos.
       zh: 他們每個星期都通電話，已經成了好朋友。
   - - es: Este verano, Jimena va a España de vacaciones.
@@ -62,4 +62,4 @@ questions:
       - Una clienta mexicana de Sergio.
       - Una guía del teatro de Mérida.
     evidence: Jimena, la recepcionista mexicana
-    explanation: Jimena 是墨西哥那家飯店的櫃檯人員。她和 Sergio 一起處理訂房，是他的朋友，不是訂錯房的客人；文中沒有提到導覽員。
+    explanation: Jimena 是墨西哥那家飯店的櫃台人員。她和 Sergio 一起處理訂房，是他的朋友，不是訂錯房的客人；文中沒有提到導覽員。

@@ -41,7 +41,7 @@ grammarNotes:
   - grammarId: ordinal-numbers
     note: 「La **primera**」、「La **segunda**」、「La **tercera**」：序數配合 planta 用陰性；名詞已經很清楚時可以省略，只留冠詞和序數。
   - grammarId: negation-no
-    note: 「pero **no tiene** luz」、「**no puede** salir」：no 放在變位動詞的前面。
+    note: 「pero **no tiene** luz」、「**no puede** salir」：no 放在變化後的動詞的前面。
 questions:
   - id: a1-text-36-q1
     prompt: ¿Para qué tiene Lorenzo tres plantas?

@@ -47,7 +47,7 @@ grammarNotes:
   - grammarId: connectors-sequence-result
     note: 「**Primero** miro el color…, **luego** la huelo y **al final** la pruebo」：用這三個詞依序交代工作步驟。
   - grammarId: direct-object-pronouns
-    note: 「luego **la** huelo」：la 代替前面的 la fruta，放在變位動詞前面。
+    note: 「luego **la** huelo」：la 代替前面的 la fruta，放在變化後的動詞前面。
 questions:
   - id: a2-text-08-q1
     prompt: ¿Qué pasó después de la entrevista de Javier?

@@ -49,7 +49,7 @@ learningPoints:
   - "**fatal** 在西班牙口語裡是「糟透了」，等於 muy mal。"
 grammarNotes:
   - grammarId: combined-object-pronouns
-    note: 「¿**Se lo** cuento?」和「**díselo**」：se 指太太，lo 指偷看這件事；兩個代名詞放在變位動詞前面，或連寫在肯定命令式後面。
+    note: 「¿**Se lo** cuento?」和「**díselo**」：se 指太太，lo 指偷看這件事；兩個代名詞放在變化後的動詞前面，或連寫在肯定命令式後面。
   - grammarId: imperfect-description-habit
     note: 「Solo **había** dos canales y todo el país **veía** los programas a la misma hora」：描述從前的情況和習慣，用未完成過去式。
   - grammarId: possessives-stressed

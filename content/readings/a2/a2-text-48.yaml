@@ -10,7 +10,7 @@ paragraphs:
     - es: Trabaja en una fábrica de calzado cerca de Logroño, donde prueba los nuevos modelos antes que nadie.
       zh: 她在洛格羅尼奧附近的一家鞋廠工作，負責搶先試穿新款的鞋子。
   - - es: Entró en la empresa hace seis años como recepcionista.
-      zh: 她六年前進公司時是櫃檯接待人員。
+      zh: 她六年前進公司時是櫃台接待人員。
     - es: Un día, la diseñadora, Leonor Marín, necesitaba a alguien con un treinta y siete de pie y le dejó unas botas.
       zh: 有一天，設計師蕾歐諾．馬林需要一個穿三十七號鞋的人，就拿了一雙靴子給她試。
     - es: «Todo el mundo me decía que eran muy bonitas, pero ella me escribió dos páginas de problemas», recuerda Leonor.

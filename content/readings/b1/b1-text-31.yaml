@@ -32,7 +32,7 @@ paragraphs:
     - es: No intente dar marcha atrás y no siga las instrucciones de los turistas, aunque siempre hay varios dispuestos a ayudar.
       zh: 請不要嘗試倒車；雖然總會有幾位熱心的遊客想幫忙，也請不要照他們的指揮做。
     - es: Apague el motor y llame a recepción.
-      zh: 請熄火，然後打電話給櫃檯。
+      zh: 請熄火，然後打電話給櫃台。
     - es: Le enviaremos al panadero de la esquina, que ya ha sacado de allí más de sesenta coches y solo pide a cambio que le compren unos mazapanes.
       zh: 我們會請轉角的麵包師傅過去，他已經從那裡救出六十多輛車，唯一的要求是跟他買幾個杏仁糕。
   - - es: Por último, si ya se alojó con nosotras y echa de menos un espejo retrovisor, díganos de qué color es.
@@ -77,4 +77,4 @@ questions:
       - Volver hacia atrás con mucho cuidado.
       - Pedir ayuda a la gente que pasa por allí.
     evidence: Apague el motor y llame a recepción.
-    explanation: 通知要駕駛熄火並打電話給櫃檯；倒車和聽路過的遊客指揮，正是通知叫人不要做的兩件事。
+    explanation: 通知要駕駛熄火並打電話給櫃台；倒車和聽路過的遊客指揮，正是通知叫人不要做的兩件事。

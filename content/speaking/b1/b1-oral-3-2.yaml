@@ -2,7 +2,7 @@ id: b1-oral-3-2
 level: B1
 taskNumber: 3
 titleEs: En la recepción de un hotel
-titleZh: 描述圖片：在飯店櫃檯
+titleZh: 描述圖片：在飯店櫃台
 instructions:
   es: Describa con detalle, durante uno o dos minutos, lo que ve en la imagen y lo que imagina que está pasando. Después, el examinador le hará algunas preguntas sobre su experiencia.
   zh: 請用一到兩分鐘，詳細描述你在圖片中看到的內容，並想像正在發生什麼事。接著，考官會問幾個和你自身經驗有關的問題。

@@ -14,7 +14,7 @@ prompts:
   - es: ¿Cómo se siente el joven que lleva los libros? ¿Por qué?
     zh: 抱著書的年輕人心情如何？為什麼？
   - es: ¿De qué cree que habla con la señora del mostrador?
-    zh: 你覺得他和櫃檯的女士在談什麼？
+    zh: 你覺得他和櫃台的女士在談什麼？
   - es: ¿Qué cree que va a pasar después?
     zh: 你覺得接下來會發生什麼事？
 sceneId: b1-library

@@ -5,7 +5,7 @@ titleEs: Pedir otra habitación
 titleZh: 請飯店換房間
 instructions:
   es: Usted llegó ayer a un hotel, pero su habitación no es como la que reservó y ha dormido mal. El examinador es el recepcionista. Hable con él durante dos o tres minutos.
-  zh: 你昨天住進一家飯店，但房間和你訂的不一樣，晚上也沒睡好。考官扮演櫃檯人員。請和他對話兩到三分鐘。
+  zh: 你昨天住進一家飯店，但房間和你訂的不一樣，晚上也沒睡好。考官扮演櫃台人員。請和他對話兩到三分鐘。
 prompts:
   - es: Dé sus datos y diga qué tipo de habitación reservó.
     zh: 提供你的資料，並說明你訂的是哪一種房間。
