@@ -1,5 +1,5 @@
 module.exports = api => {
-  if (api.env('production') && !process.env.APTO_API_URL?.startsWith('https://')) {
+  if (api.env() === 'production' && !process.env.APTO_API_URL?.startsWith('https://')) {
     throw new Error(
       `APTO_API_URL must be an https:// address in a release build; received "${process.env.APTO_API_URL}"`,
     );

@@ -1,14 +1,19 @@
 import initSqlJs from 'sql.js';
 import { wrapSqlJsDatabase } from '../../content/builder/database/wrapSqlJsDatabase';
+import type { SqlDatabase } from '../../src/database/types';
 import type { Exercise } from '../../src/domain/exercises/types';
 import { normalizeInput } from '../../src/domain/spanish/text';
 import { insertStudyHistory } from '../../test/studyHistory';
 import { expect } from './fixtures';
 import type { LaunchOptions, Phone } from './phone';
 
-export async function launchWithHistory(phone: Phone, options?: LaunchOptions) {
+export async function launchWithUserData(
+  phone: Phone,
+  insertData: (database: SqlDatabase) => Promise<void>,
+  options?: LaunchOptions,
+) {
   const database = new (await initSqlJs()).Database();
-  await insertStudyHistory(wrapSqlJsDatabase(database), Date.now());
+  await insertData(wrapSqlJsDatabase(database));
   await phone.page.route('**/seed', route => route.fulfill({ contentType: 'text/html', body: '<title>Seed</title>' }));
   await phone.page.goto('/seed');
   // Writes the file where dev/browser/databases.ts keeps it, in idb-keyval's default store.
@@ -19,6 +24,10 @@ export async function launchWithHistory(phone: Phone, options?: LaunchOptions) {
     await new Promise(resolve => (request.onsuccess = resolve));
   }, Buffer.from(database.export()).toString('base64'));
   await phone.launchApp(options);
+}
+
+export function launchWithHistory(phone: Phone, options?: LaunchOptions) {
+  return launchWithUserData(phone, database => insertStudyHistory(database, Date.now()), options);
 }
 
 export async function searchDictionary(phone: Phone, searchText: string) {
@@ -56,11 +65,18 @@ export async function completeExercises(phone: Phone, exercises: Exercise[]) {
   }
 }
 
-export async function requestSignInCode(phone: Phone, email: string) {
+export async function signIn(phone: Phone, email: string) {
   await phone.openTab('Settings');
   await phone.pressButton(phone.t('signIn.title'));
   await phone.getField(phone.t('signIn.email')).fill(email);
-  await phone.pressButton(phone.t('signIn.sendCode'));
+  const mailCount = (await phone.listSignInCodes(email)).length;
+  // The server sends one mail a minute to an address, so a second phone has to wait.
+  await expect(async () => {
+    await phone.pressButton(phone.t('signIn.sendCode'));
+    await expect(phone.getField(phone.t('signIn.code'))).toBeVisible({ timeout: 5000 });
+  }).toPass({ timeout: 90_000 });
+  await phone.getField(phone.t('signIn.code')).fill(await phone.readSignInCode(email, mailCount + 1));
+  await expect(phone.getText(phone.t('signIn.success'))).toBeVisible();
 }
 
 export async function openDownloads(phone: Phone) {

@@ -99,16 +99,16 @@ export class Phone {
     await this.pressButton(new RegExp(`^(${this.t('common.back')}|${this.t('common.close')})$`));
   }
 
-  async readSignInCode(email: string): Promise<string> {
-    const readCode = async () => {
-      const mails = (await (await this.page.request.get(`${STAND_IN_URL}/mail`)).json()) as {
-        recipient: string;
-        subject: string;
-      }[];
-      return mails.find(mail => mail.recipient === email)?.subject.match(/\d{6}/)?.[0];
-    };
-    await expect.poll(readCode).toBeDefined();
-    return (await readCode())!;
+  /** Returns the newest code first. */
+  async listSignInCodes(email: string): Promise<string[]> {
+    const response = await this.page.request.get(`${STAND_IN_URL}/mail`);
+    const mails = (await response.json()) as { recipient: string; subject: string }[];
+    return mails.filter(mail => mail.recipient === email).map(mail => /\d{6}/.exec(mail.subject)![0]);
+  }
+
+  async readSignInCode(email: string, expectedMailCount = 1): Promise<string> {
+    await expect.poll(() => this.listSignInCodes(email)).toHaveLength(expectedMailCount);
+    return (await this.listSignInCodes(email))[0]!;
   }
 
   /** Spends free AI uses through the API, as earlier sessions on this phone would have. */

@@ -1,5 +1,5 @@
 import { isAxiosError, type AxiosInstance, type AxiosRequestConfig } from 'axios';
-import { convertAxiosError } from './apiError';
+import { convertAxiosError, type ErrorBody } from './apiError';
 import type { ApiPath, RequestBody, ResponseBody } from './types';
 
 const REQUEST_TIMEOUT_MS = 30_000;
@@ -46,7 +46,7 @@ export class ApiClient {
       try {
         return (await this.http.request<TBody>({ ...config, headers, timeout: REQUEST_TIMEOUT_MS })).data;
       } catch (error) {
-        throw isAxiosError(error) ? convertAxiosError(error) : error;
+        throw isAxiosError<ErrorBody>(error) ? convertAxiosError(error) : error;
       }
     });
   }

@@ -9,7 +9,7 @@ function listPlaceholdersByKey(translations: object) {
   const textsByKey = omitBy(flattenObject(translations) as Record<string, string>, (_text, key) =>
     key.endsWith('_one'),
   );
-  return mapValues(textsByKey, text => new Set(text.match(/\{\{\w+/g)));
+  return mapValues(textsByKey, text => new Set(text!.match(/\{\{\w+/g)));
 }
 
 it.each(Object.entries({ en, ja, 'zh-Hans': zhHans }))(

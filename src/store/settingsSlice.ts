@@ -26,7 +26,7 @@ export interface Settings {
   recentEntryIds: string[];
 }
 
-export const DEFAULT_SETTINGS: Settings = {
+const DEFAULT_SETTINGS: Settings = {
   hasCompletedOnboarding: false,
   hasAcceptedAiNotice: false,
   uiLanguage: null,

@@ -36,7 +36,7 @@ function parseAttributes(text: string): Record<string, string | undefined> {
   return Object.fromEntries(pairs.map(([key = '', value]) => [key, value ?? '']));
 }
 
-function allowEmptyCell<T extends z.ZodType>(schema: T) {
+function allowEmptyCell<TValue>(schema: z.ZodType<TValue>): z.ZodType<TValue | null> {
   return z.preprocess(cell => (cell === '' ? null : cell), schema.nullable());
 }
 

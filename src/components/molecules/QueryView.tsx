@@ -9,7 +9,7 @@ export type QueryState<TData> = Pick<UseQueryResult<TData>, 'data' | 'error' | '
   refetch: () => Promise<unknown>;
 };
 
-export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactElement {
+function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactElement {
   const { t } = useTranslation();
   return (
     <EmptyState

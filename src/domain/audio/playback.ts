@@ -1,4 +1,4 @@
-export const PLAYBACK_RATES = [0.75, 1, 1.25, 1.5] as const;
+const PLAYBACK_RATES = [0.75, 1, 1.25, 1.5] as const;
 export type PlaybackRate = (typeof PLAYBACK_RATES)[number];
 
 export const AUDIO_SOURCE_PREFERENCES = ['automatic', 'systemVoice', 'pack'] as const;

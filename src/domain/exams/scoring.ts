@@ -27,7 +27,7 @@ export function countCorrectItems(tasks: ExamTask[], answers: OptionIndexesByIte
   return tasks.flatMap(task => task.items).filter(item => answers[item.id] === item.answerIndex).length;
 }
 
-export function countTestItems(level: Level, test: ObjectiveTestName): number {
+function countTestItems(level: Level, test: ObjectiveTestName): number {
   return sumBy(EXAM_FORMATS[level][test], task => task.itemCount);
 }
 

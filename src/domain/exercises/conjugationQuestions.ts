@@ -4,7 +4,7 @@ import type { Person } from '../spanish/conjugation/types';
 import type { Question } from '../study/questions';
 import { GAP_MARKER } from './types';
 
-export const SUBJECT_PRONOUNS: Record<Person, string> = {
+const SUBJECT_PRONOUNS: Record<Person, string> = {
   '1sg': 'yo',
   '2sg': 'tú',
   '3sg': 'él / ella / usted',

@@ -8,7 +8,7 @@ import { TaskQueue } from '../taskQueue';
 
 export type Credentials = ApiSchemas['SessionResponse'];
 
-export const CREDENTIALS_STORAGE_KEY = 'credentials';
+const CREDENTIALS_STORAGE_KEY = 'credentials';
 
 /** The signed-in account's tokens. A guest has none and is identified by deviceId. */
 export class Session {

@@ -53,9 +53,9 @@ export class VoiceNarration extends Narration {
     const { text = '', voice } = this.lines[this.state.getValue().sentenceIndex] ?? {};
     const utterance = { text, voiceId: this.voiceId, rate: this.rate, pitch: voice ? PITCH_BY_VOICE[voice] : 1 };
     // The command only starts the utterance. Waiting for its end inside the queue would block the command that stops it.
-    const speech = await this.coordinator.runCommand(ownerSignal, async devices => ({
-      completion: devices.speechSynthesizer.speak(utterance),
-    }));
+    const speech = await this.coordinator.runCommand(ownerSignal, devices =>
+      Promise.resolve({ completion: devices.speechSynthesizer.speak(utterance) }),
+    );
     await speech?.completion;
     if (ownerSignal.aborted) return;
 

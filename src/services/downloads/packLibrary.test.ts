@@ -10,7 +10,7 @@ async function interruptAfterFirstRange() {
   const phone = await startRuntime();
   const remoteFile = serveFile(phone, createPack(1));
   phone.fetchFile
-    .mockImplementationOnce(phone.fetchFile.getMockImplementation())
+    .mockImplementationOnce(phone.fetchFile.getMockImplementation()!)
     .mockRejectedValueOnce(new Error('connection lost'));
   await phone.runtime.packs.downloadPack('A1', remoteFile);
   phone.fetchFile.mockClear();

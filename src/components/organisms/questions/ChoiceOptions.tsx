@@ -19,7 +19,7 @@ interface ChoiceOptionsProps {
   onSelect?: (optionIndex: number) => void;
 }
 
-export function getOptionLetter(optionIndex: number): string {
+function getOptionLetter(optionIndex: number): string {
   return String.fromCharCode('A'.charCodeAt(0) + optionIndex);
 }
 

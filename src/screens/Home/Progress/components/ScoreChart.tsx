@@ -47,7 +47,7 @@ export function ScoreChart({ history }: { history: GroupScorePoint[] }): ReactEl
         <Svg width="100%" height={CHART_HEIGHT}>
           {GRID_SCORES.map(score => (
             <G key={score}>
-              <Text x={0} y={getY(score) + 4} {...labelProps}>
+              <Text dy={getY(score) + 4} {...labelProps}>
                 {String(score)}
               </Text>
               <Line
@@ -62,7 +62,12 @@ export function ScoreChart({ history }: { history: GroupScorePoint[] }): ReactEl
             </G>
           ))}
           {points.map(({ time }, index) => (
-            <Text key={index} x={getX(index)} y={CHART_HEIGHT - 4} textAnchor="middle" {...labelProps}>
+            <Text
+              key={index}
+              transform={`translate(${getX(index)} ${CHART_HEIGHT - 4})`}
+              textAnchor="middle"
+              {...labelProps}
+            >
               {formatDate(time, 'monthAndDay')}
             </Text>
           ))}
