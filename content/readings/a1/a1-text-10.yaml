@@ -2,69 +2,68 @@ id: a1-text-10
 level: A1
 type: notice
 topic: shopping
-titleEs: Cómo comprar dulces en nuestro convento
-titleZh: 本修道院甜點購買須知
+titleEs: Medio kilo de poesía, por favor
+titleZh: 請給我半公斤的詩
 paragraphs:
-  - - es: Dulces del convento de la Estrella, Toledo
-      zh: 托雷多星辰修道院甜點
-  - - es: La tienda está abierta, pero aquí usted no ve a las vendedoras.
-      zh: 本店營業中，只是您在這裡看不到店員。
-    - es: Somos monjas y estamos detrás del torno, la ventana de madera que hay a la derecha.
-      zh: 我們是修女，就在轉櫃後面，也就是右手邊那個木製窗口。
-  - - es: Comprar es muy fácil.
-      zh: 購買方式很簡單。
-    - es: Primero, usted llama y dice qué quiere.
-      zh: 首先，請您叫我們一聲，說要買什麼。
-    - es: Después, deja el dinero en el torno y, en un minuto, recibe sus dulces.
-      zh: 接著把錢放在轉櫃上，一分鐘後就能拿到甜點。
-    - es: No aceptamos tarjetas.
-      zh: 恕不接受刷卡。
-  - - es: La caja grande de mazapán cuesta 14 € y la pequeña, 8 €.
-      spoken: La caja grande de mazapán cuesta catorce euros y la pequeña, ocho euros.
-      zh: 杏仁糕大盒 14 歐元，小盒 8 歐元。
-    - es: Las galletas de la hermana Ángela cuestan 6 € la bolsa.
-      spoken: Las galletas de la hermana Ángela cuestan seis euros la bolsa.
-      zh: 安荷拉修女做的餅乾每包 6 歐元。
-    - es: Las galletas de la hermana Laura, que es nueva en la cocina, cuestan solo 3 €.
-      spoken: Las galletas de la hermana Laura, que es nueva en la cocina, cuestan solo tres euros.
-      zh: 蘿拉修女是廚房的新手，她做的餅乾只賣 3 歐元。
-    - es: Son un poco feas, pero están muy buenas.
-      zh: 樣子有點醜，不過很好吃。
-  - - es: Abrimos de lunes a sábado, de diez a una.
-      zh: 營業時間為星期一到星期六，上午十點到下午一點。
-explanation: 這是貼在修道院門口的購物須知。西班牙有些隱修院的修女靠賣手工甜點維持生活，她們不和顧客見面，而是透過牆上會旋轉的木櫃 torno 收錢、交貨。用杏仁和糖做成的 mazapán 是托雷多最有名的甜點。
+  - - es: ¡Nueva tienda en el mercado!
+      zh: 市場裡有新店開張！
+  - - es: La pescadería de mi padre es ahora una librería de segunda mano.
+      zh: 我爸爸的魚店現在是一家二手書店。
+    - es: "No hay sardinas, pero yo vendo como él: por kilos."
+      zh: 店裡沒有沙丁魚，不過我的賣法和他一樣：論公斤賣。
+  - - es: Un kilo de libros cuesta diez euros.
+      zh: 一公斤的書賣十歐元。
+    - es: Los diccionarios pesan mucho, por eso solo cuestan cinco euros el kilo.
+      zh: 字典很重，所以一公斤只要五歐元。
+    - es: Puede pagar en efectivo o con tarjeta.
+      zh: 您可以付現，也可以刷卡。
+  - - es: ¿Tiene en casa libros que no lee?
+      zh: 您家裡有不看的書嗎？
+    - es: Los lunes también compro, pero no quiero revistas ni libros del colegio.
+      zh: 每個星期一我也收購舊書，但是不收雜誌和學校課本。
+  - - es: Abro de lunes a sábado, de nueve a dos.
+      zh: 營業時間是星期一到星期六，九點到兩點。
+    - es: Estoy entre la frutería y la panadería.
+      zh: 我的店在水果店和麵包店中間。
+    - es: Y no, los libros no huelen a pescado.
+      zh: 還有，放心，書沒有魚腥味。
+  - - es: Ángela
+      zh: 安荷拉
+explanation: Ángela 把爸爸在市場裡的魚店改成二手書店，連秤重計價的方式也一起接了下來。讀開幕公告時，要找出賣什麼、多少錢、營業時間和位置；如果出現兩種價格，要看清楚各自適用於哪些商品。
 learningPoints:
-  - 說價錢用 **costar**：主詞是單數用 **cuesta**，複數用 **cuestan**。
-  - 價錢後面加定冠詞和單位表示「每……」，如 **seis euros la bolsa**（每包六歐元）；「盒」是 **caja**。
-  - "**No aceptamos tarjetas** 表示不能刷卡，只能 **pagar en efectivo**（付現）。"
-  - "**hermana** 除了指姊妹，也是對修女（**monja**）的稱呼。"
+  - "許多店名以 -ería 結尾：**pescadería**、**frutería**、**panadería**。**librería** 是書店，圖書館則是 biblioteca。"
+  - "**de segunda mano** 是「二手的」。"
+  - "說單價時，單位前面加定冠詞：**cinco euros el kilo**（一公斤五歐元）。"
+  - "**pagar en efectivo** 是「付現」，**pagar con tarjeta** 是「刷卡」。"
 grammarNotes:
-  - grammarId: forms-of-address
-    note: 「**usted llama** y dice qué quiere」：店家用 usted 尊稱顧客，動詞用第三人稱單數。
   - grammarId: noun-complements
-    note: 「la ventana **de madera**」、「La caja grande **de mazapán**」：用 de 加名詞說明材質或內容物，順序和中文相反。
+    note: 「La pescadería **de** mi padre」「Un kilo **de** libros」：de 連接兩個名詞，可以說明是誰的，也可以說明是什麼東西的數量。
+  - grammarId: coordination-basic
+    note: 「no quiero revistas **ni** libros del colegio」：否定句裡並列兩樣東西時用 ni。
+  - grammarId: relative-que
+    note: 「libros **que** no lee」：que 引導的子句放在名詞後面，語序和中文「不看的書」相反。
 questions:
   - id: a1-text-10-q1
-    prompt: ¿Por qué es especial esta tienda?
-    answer: Porque los clientes no ven a las monjas.
+    prompt: Un cliente quiere un diccionario de dos kilos. ¿Cuánto paga?
+    answer: Diez euros.
     distractors:
-      - Porque los clientes preparan los dulces.
-      - Porque abre todos los días de la semana.
-    evidence: aquí usted no ve a las vendedoras
-    explanation: 店員就是修女，她們待在轉櫃後面，顧客看不到。甜點是修女做的，不是顧客做的；星期日不營業。
+      - Cinco euros.
+      - Veinte euros.
+    evidence: solo cuestan cinco euros el kilo
+    explanation: 字典一公斤五歐元，兩公斤就是十歐元。五歐元只是一公斤的價錢；二十歐元是用一般書籍的單價算出來的。
   - id: a1-text-10-q2
-    prompt: ¿Cómo pagan los clientes?
-    answer: Con monedas o billetes.
+    prompt: ¿Qué pueden hacer los clientes los lunes?
+    answer: Vender sus novelas viejas.
     distractors:
-      - Con una tarjeta del banco.
-      - Con el teléfono móvil.
-    evidence: deja el dinero en el torno
-    explanation: 顧客要把錢放在轉櫃上，也就是用硬幣或紙鈔付款。須知上寫明不能刷卡，也沒有提到手機付款。
+      - Comprar libros por la noche.
+      - Cambiar revistas por libros.
+    evidence: Los lunes también compro
+    explanation: Ángela 星期一會收購舊書，所以客人可以把舊小說賣給她。書店只開到下午兩點，而且她不收雜誌。
   - id: a1-text-10-q3
-    prompt: ¿Cómo son las galletas de la hermana Laura?
-    answer: Baratas y ricas.
+    prompt: ¿Dónde está la librería?
+    answer: Al lado de dos tiendas de comida.
     distractors:
-      - Baratas y bonitas.
-      - Caras y feas.
-    evidence: Son un poco feas, pero están muy buenas.
-    explanation: 她的餅乾只賣三歐元，而且 están muy buenas（很好吃）。餅乾有點醜，不能說漂亮；價錢是全店最低的，並不貴。
+      - En la casa del padre de Ángela.
+      - Entre un colegio y una pescadería.
+    evidence: Estoy entre la frutería y la panadería.
+    explanation: 書店在水果店和麵包店中間，兩邊都是賣吃的。它開在市場裡，不在爸爸家；魚店是它的前身，學校則只在說到課本時出現。

@@ -2,69 +2,75 @@ id: a1-text-13
 level: A1
 type: email
 topic: health
-titleEs: Mi medicina se llama Canela
-titleZh: 我的藥名叫「肉桂」
+titleEs: Un resfriado y mucha agua caliente
+titleZh: 一場感冒和喝不完的熱水
 paragraphs:
-  - - es: "Estimada doctora Miriam Prieto:"
-      zh: 米莉安．普列托醫師您好：
-  - - es: "Tengo buenas noticias: estoy mucho mejor."
-      zh: 向您報告一個好消息：我好多了。
-    - es: Ya no tengo dolor de espalda y duermo ocho horas sin pastillas.
-      zh: 我的背不痛了，不吃藥也能睡上八個小時。
-    - es: Solo tengo un poco de tos, porque en Zamora hace mucho frío por las mañanas.
-      zh: 只是有一點咳嗽，因為薩莫拉的早晨非常冷。
-  - - es: Usted siempre dice que necesito hacer ejercicio, pero no me gustan los gimnasios ni las piscinas.
-      zh: 您總是說我需要運動，可是我不喜歡健身房，也不喜歡游泳池。
-    - es: Pues ahora tengo una medicina nueva.
-      zh: 不過，我現在有一種新的藥。
-    - es: Se llama Canela y es la perra de mi hija, que este año trabaja en Alemania.
-      zh: 牠叫「肉桂」，是我女兒的狗；我女兒今年在德國工作。
-    - es: "Caminamos juntos al lado del río tres veces al día: antes del desayuno, después de la comida y antes de dormir."
-      zh: 我們一起在河邊散步，一天三次：早餐前、午餐後和睡前。
-  - - es: Tengo cita con usted el jueves a las diez, pero ¿puedo ir el viernes?
-      zh: 我跟您約了星期四十點看診，請問可以改成星期五嗎？
-    - es: El jueves, a esa hora, mi medicina va al veterinario.
-      zh: 星期四那個時間，我的「藥」要去看獸醫。
-  - - es: Muchas gracias y un saludo,
-      zh: 非常感謝，祝好
-    - es: Esteban Calvo
-      zh: 艾斯特班．卡爾沃
-explanation: Esteban 寫信向家庭醫師報告近況，順便請她更改看診時間。他把女兒寄養的狗比喻成藥，連散步的時間都寫得像藥袋上的服用說明。書信裡的請求常放在最後一段，一定要讀到結尾。
+  - - es: "Hola, mamá:"
+      zh: 嗨，媽：
+  - - es: Hoy no te llamo porque no puedo hablar.
+      zh: 今天我不打電話給你，因為我沒辦法說話。
+    - es: Es mi primer resfriado en Taiwán.
+      zh: 這是我在台灣第一次感冒。
+    - es: Tengo tos y me duele la garganta, pero no tengo fiebre.
+      zh: 我咳嗽、喉嚨痛，不過沒有發燒。
+  - - es: Aquí las pastillas están en bolsas pequeñas, con mi nombre.
+      zh: 這裡的藥分裝成一小包一小包，上面還有我的名字。
+    - es: Abro una después del desayuno, otra después de la comida y otra después de la cena.
+      zh: 我早餐後開一包，午餐後一包，晚餐後再一包。
+    - es: ¡Es muy fácil!
+      zh: 非常簡單！
+  - - es: Además, la médica dice que necesito agua caliente.
+      zh: 另外，醫生說我需要喝熱水。
+    - es: Mi jefe también, y mis vecinos, y el conductor del autobús.
+      zh: 我的主管也這麼說，還有我的鄰居，還有公車司機。
+    - es: "No es té ni sopa, mamá: es solo agua."
+      zh: 媽，那不是茶，也不是湯，就只是水。
+    - es: ¿Y sabes una cosa?
+      zh: 而且你知道嗎？
+    - es: ¡Ahora me gusta!
+      zh: 我現在喜歡上了！
+    - es: Para mi cumpleaños quiero un termo.
+      zh: 生日禮物我想要一個保溫瓶。
+  - - es: Un beso (con mascarilla),
+      zh: （戴著口罩）親你一下，
+    - es: Esteban
+      zh: 艾斯特班
+explanation: Esteban 在台灣感冒了，寫信告訴媽媽自己的症狀，以及兩件讓他覺得新鮮的事。西班牙的藥局通常整盒給藥，不會按餐分包；西班牙人也很少喝什麼都不加的熱水，所以他才要特別解釋。第一段描述症狀的說法，看病時都用得上。
 learningPoints:
-  - 描述症狀常用 **tener**，如 **tener dolor de espalda**（背痛）、**tener tos**（咳嗽）。
-  - "**ya no** 表示「不再、已經不」，用來說情況改變了。"
-  - "**tres veces al día**（一天三次）、**antes de**（在……之前）、**después de**（在……之後）都是用藥說明裡的常見說法。"
-  - "**tener cita con** 是「和某人有預約」；「預約看診」說 **pedir cita**。"
-  - 正式書信用 **Estimado** 或 **Estimada** 開頭，並以 **usted** 稱呼對方。
+  - "**un resfriado** 是「感冒」，流行性感冒則叫 gripe。"
+  - "說症狀常用 tener：**tengo tos**（我咳嗽）、**tengo fiebre**（我發燒）。"
+  - "**me duele la garganta** 是「我喉嚨痛」，身體部位前面用定冠詞。"
+  - "**la comida** 除了「食物」，在西班牙也指「午餐」。"
+  - "**pastilla** 是「藥錠、藥丸」，**mascarilla** 是「口罩」。"
 grammarNotes:
-  - grammarId: gustar
-    note: 「no **me gustan** los gimnasios ni las piscinas」：不喜歡的事物是複數，所以用 gustan；no 要放在 me 前面。
-  - grammarId: days-and-dates
-    note: 「Tengo cita con usted **el jueves**」：說「在星期幾」用定冠詞 el，不說 ~~en el jueves~~。
-  - grammarId: contractions-al-del
-    note: 「antes **del** desayuno」、「va **al** veterinario」：de 加 el 縮合成 del，a 加 el 縮合成 al。
+  - grammarId: cause-porque
+    note: 「Hoy no te llamo **porque** no puedo hablar」：porque 後面接原因。
+  - grammarId: querer-poder-infinitive
+    note: 「no **puedo hablar**」：poder 後面直接接原形動詞，否定詞 no 放在 poder 前面。
+  - grammarId: tambien-tampoco
+    note: 「Mi jefe **también**」：también 表示「也一樣」，前一句的動詞不必再說一次。
 questions:
   - id: a1-text-13-q1
-    prompt: ¿Cómo está Esteban ahora?
-    answer: Descansa bien por la noche.
+    prompt: ¿Por qué escribe Esteban y no llama?
+    answer: Porque está mal de la garganta.
     distractors:
-      - Tiene problemas de espalda.
-      - Necesita pastillas para dormir.
-    evidence: Ya no tengo dolor de espalda y duermo ocho horas sin pastillas.
-    explanation: 他能睡八個小時，表示晚上休息得很好。ya no 說明背已經不痛了；sin pastillas 說明他不必吃藥。
+      - Porque tiene la fiebre muy alta.
+      - Porque está con su jefe.
+    evidence: Hoy no te llamo porque no puedo hablar.
+    explanation: 他喉嚨痛，沒辦法說話，所以改用寫的。他說自己沒有發燒；提到主管，只是因為主管也勸他喝熱水。
   - id: a1-text-13-q2
-    prompt: ¿Qué ejercicio hace Esteban?
-    answer: Pasea con un animal.
+    prompt: ¿Cuándo toma Esteban sus medicinas?
+    answer: Tres veces al día.
     distractors:
-      - Camina con su hija.
-      - Nada un poco en el río.
-    evidence: Caminamos juntos al lado del río tres veces al día
-    explanation: 和他一起散步的是小狗 Canela。女兒今年在德國工作，不在他身邊；他是在河邊走路，不是在河裡游泳。
+      - Solo por la noche.
+      - Antes de desayunar.
+    evidence: Abro una después del desayuno, otra después de la comida y otra después de la cena.
+    explanation: 他三餐飯後各吃一包，也就是一天三次，不是只有晚上；早上那一包是在早餐「後」吃的。
   - id: a1-text-13-q3
-    prompt: ¿Qué quiere Esteban?
-    answer: Ver a la doctora otro día.
+    prompt: ¿Qué regalo quiere Esteban?
+    answer: Una botella para el agua caliente.
     distractors:
-      - Ir al veterinario el viernes.
-      - Tomar algo para la tos.
-    evidence: Tengo cita con usted el jueves a las diez, pero ¿puedo ir el viernes?
-    explanation: 他想把看診時間從星期四改到星期五。看獸醫是在星期四；他雖然提到咳嗽，卻沒有請醫師開藥。
+      - Una caja para llevar las pastillas.
+      - Un paquete de té de su país.
+    evidence: Para mi cumpleaños quiero un termo.
+    explanation: 他喜歡上喝熱水，所以想要 termo（保溫瓶）。藥已經分包好了，他沒有說需要藥盒；他也強調自己喝的不是茶。

@@ -2,62 +2,66 @@ id: a1-text-19
 level: A1
 type: article
 topic: society
-titleEs: Una cocina con dos relojes
-titleZh: 掛著兩個時鐘的廚房
+titleEs: Una red social con sillas
+titleZh: 用椅子連成的社群網路
 paragraphs:
-  - - es: Isabel sale de casa a las nueve y llega al trabajo a las ocho y veinte.
-      zh: 伊莎貝爾九點出門，八點二十分就到了上班的地方。
-    - es: ¿Cómo es posible?
-      zh: 這怎麼可能？
-    - es: Vive en Badajoz, pero trabaja en Elvas, una pequeña ciudad portuguesa que está a unos veinte kilómetros.
-      zh: 她住在巴達霍斯，卻在埃爾瓦什工作，那是大約二十公里外的一座葡萄牙小城。
-    - es: Y en Portugal es una hora menos.
-      zh: 而葡萄牙的時間慢一個小時。
-  - - es: Aquí mucha gente cambia de país todos los días.
-      zh: 在這裡，很多人天天往返兩國。
-    - es: Los portugueses van a las tiendas de Badajoz y los españoles, a los restaurantes de Elvas.
-      zh: 葡萄牙人到巴達霍斯逛商店，西班牙人則到埃爾瓦什上館子。
-  - - es: Bruno, el marido de Isabel, es portugués.
-      zh: 伊莎貝爾的先生布魯諾是葡萄牙人。
-    - es: Sus hijos hablan dos lenguas y en su cocina hay dos relojes.
-      zh: 他們的孩子會說兩種語言，家裡的廚房掛著兩個時鐘。
-    - es: «Nuestra fiesta favorita es la Nochevieja, porque celebramos el año nuevo dos veces», dice Bruno.
-      zh: 布魯諾說：「我們最喜歡的節日是跨年夜，因為可以慶祝兩次新年。」
-    - es: «Primero, aquí, con la familia de Isabel, y después, allí, con mis padres».
-      zh: 「先在這邊和伊莎貝爾的家人過，再到那邊和我爸媽過。」
-explanation: 這篇短文用一道「時間謎題」開場，介紹西葡邊境居民的生活。巴達霍斯緊鄰葡萄牙，兩國之間平時沒有邊境檢查，但葡萄牙本土的時間比西班牙本土慢一小時。文章開頭若出現看似矛盾的句子，先別懷疑自己讀錯，答案通常就在後面。
+  - - es: Son las diez de la noche en un pueblo de Badajoz.
+      zh: 晚上十點，巴達霍斯省的一個村子。
+    - es: Es julio y dentro de las casas hace mucho calor.
+      zh: 現在是七月，屋子裡非常熱。
+    - es: Isabel abre su puerta y saca una silla a la calle.
+      zh: 伊莎貝打開家門，搬了一張椅子到街上。
+    - es: Media hora después hay doce sillas.
+      zh: 半小時後，那裡已經有十二張椅子。
+  - - es: Esta costumbre se llama «tomar el fresco».
+      zh: 這個習慣叫做「乘涼」。
+    - es: Los mayores hablan del tiempo, de los precios y de los vecinos que no están.
+      zh: 長輩們聊天氣、聊物價，也聊不在場的鄰居。
+    - es: «Por eso yo salgo todas las noches», dice Isabel.
+      zh: 「所以我每天晚上都出來。」伊莎貝說。
+  - - es: Bruno es nuevo en el pueblo.
+      zh: 布魯諾剛搬來村裡。
+    - es: Es de Madrid y trabaja solo, en casa, con su ordenador.
+      zh: 他是馬德里人，平常一個人在家用電腦工作。
+    - es: Ahora él también saca su silla, una silla de oficina con ruedas.
+      zh: 現在他也會把自己的椅子搬出來，那是一張有輪子的辦公椅。
+    - es: «En internet tengo quinientos amigos y aquí solo once», explica.
+      zh: 「我在網路上有五百個朋友，在這裡只有十一個。」他解釋。
+    - es: «Pero, si una noche no salgo, estos once llaman a mi puerta».
+      zh: 「可是，要是我哪天晚上沒出來，這十一個人會來敲我的門。」
+explanation: 這篇報導介紹西班牙鄉鎮夏夜在家門口乘涼的習慣，很像台灣人從前在廟口或騎樓下聊天。文中有兩位受訪者：老居民 Isabel 開了一個玩笑，新居民 Bruno 則說出這個習慣可貴的地方。看到 por eso，要回到前一句找原因。
 learningPoints:
-  - "**salir de** 是「從某處離開」，**llegar a** 是「到達某處」，兩個動詞搭配的介系詞不同。"
-  - "說距離用 **estar a**：**está a unos veinte kilómetros**；數字前的 **unos** 表示「大約」。"
-  - "**gente** 指一群人，文法上卻是單數，所以說 **mucha gente cambia**。"
-  - "**Nochevieja** 是 12 月 31 日的跨年夜，字面意思是「舊的夜晚」。"
+  - "**tomar el fresco** 是「乘涼」；同樣用 tomar 的還有 tomar el sol（曬太陽）。"
+  - "**hablar de** 後面接談論的主題：hablan de los precios。"
+  - "**los mayores** 是對年長者有禮貌的稱呼。"
+  - "**llamar a la puerta** 是「敲門、按門鈴」。"
 grammarNotes:
   - grammarId: telling-time
-    note: 「llega al trabajo **a las ocho y veinte**」：說「在幾點」用 a las，後面用 y 加上分鐘。
-  - grammarId: nationality-adjectives
-    note: 「es **portugués**」、「ciudad **portuguesa**」、「Los **portugueses**」：國籍用小寫，這個字只有陽性單數帶重音符號。
+    note: 「**Son las diez** de la noche」：兩點以後的時刻用 son las，再用 de la noche 說明時段。
+  - grammarId: contractions-al-del
+    note: 「hablan **del** tiempo, **de los** precios」：de 和 el 要縮合成 del，de 和 los 則分開寫。
 questions:
   - id: a1-text-19-q1
-    prompt: En Badajoz son las nueve. ¿Qué hora es en Elvas?
-    answer: Son las ocho.
+    prompt: ¿Por qué salen los vecinos por la noche?
+    answer: Porque fuera hace menos calor.
     distractors:
-      - Son las diez.
-      - Son las nueve.
-    evidence: en Portugal es una hora menos
-    explanation: Elvas 在葡萄牙，una hora menos 表示要減一小時，所以是八點。十點是把時差加上去了；兩地的時間也並不相同。
+      - Porque el pueblo está de fiesta.
+      - Porque sus casas son pequeñas.
+    evidence: dentro de las casas hace mucho calor
+    explanation: 七月屋裡很熱，大家才到街上乘涼。文中沒有提到節慶，也沒有說房子太小。
   - id: a1-text-19-q2
-    prompt: Según el texto, ¿para qué van muchos portugueses a Badajoz?
-    answer: Para hacer compras.
+    prompt: ¿De quién hablan los mayores?
+    answer: De la gente que no sale esa noche.
     distractors:
-      - Para estudiar español.
-      - Para ir al médico.
-    evidence: Los portugueses van a las tiendas de Badajoz
-    explanation: 葡萄牙人去的是 tiendas（商店），也就是去買東西。文中沒有說他們去學西班牙文或看醫生。
+      - De los amigos de Bruno en internet.
+      - De los hijos que viven en Madrid.
+    evidence: de los vecinos que no están
+    explanation: 他們聊的是不在場的鄰居，所以 Isabel 才開玩笑說自己天天報到。網友是 Bruno 受訪時自己提到的；馬德里是他的家鄉，文中沒有談到誰的子女。
   - id: a1-text-19-q3
-    prompt: ¿Por qué le gusta a Bruno la Nochevieja?
-    answer: Porque tiene dos fiestas.
+    prompt: ¿Qué hacen los vecinos cuando no ven a Bruno?
+    answer: Van a su casa.
     distractors:
-      - Porque es su cumpleaños.
-      - Porque no sale de su casa.
-    evidence: celebramos el año nuevo dos veces
-    explanation: 他們先在西班牙、再到葡萄牙跨年，一個晚上慶祝兩次，可見並不是待在家裡不出門。文中沒有提到他的生日。
+      - Escriben un mensaje.
+      - Llaman a su oficina.
+    evidence: estos once llaman a mi puerta
+    explanation: llamar a la puerta 是「敲門」，表示鄰居會直接到他家找人，不是打電話，也不是傳訊息。

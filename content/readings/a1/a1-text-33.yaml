@@ -2,66 +2,64 @@ id: a1-text-33
 level: A1
 type: notice
 topic: health
-titleEs: Hospital de muñecos en el centro de salud
-titleZh: 衛生所裡的玩偶醫院
+titleEs: ¿Cuántos años tiene su jarabe?
+titleZh: 您的藥水幾歲了？
 paragraphs:
-  - - es: ¿Tu oso tiene fiebre?
-      zh: 你的小熊發燒了嗎？
-    - es: ¿A tu muñeca le duele la cabeza?
-      zh: 你的洋娃娃頭痛嗎？
-    - es: Este miércoles, de cinco a siete, nuestro centro de salud abre un hospital de muñecos para los niños de Ronda.
-      zh: 這個星期三的五點到七點，本衛生所要為隆達的小朋友開一間玩偶醫院。
-    - es: No necesitas cita, pero solo puedes venir con un paciente.
-      zh: 不必預約，不過每個人只能帶一位「病人」來。
-  - - es: Ese día, el médico eres tú.
-      zh: 那一天，醫生就是你。
-    - es: Primero, escuchas el corazón de tu muñeco con el doctor Ignacio.
-      zh: 首先，你要和伊格納西奧醫師一起聽玩偶的心跳。
-    - es: Después, preparas su vacuna con Ainhoa, la enfermera.
-      zh: 接著，和護理師艾諾雅一起準備它的疫苗。
-    - es: "Al final, escribes la receta: agua, fruta y diez horas en la cama."
-      zh: 最後由你開處方：喝水、吃水果，再睡上十個小時。
-  - - es: Información para las familias
-      zh: 給家長的說明
-    - es: Muchos niños tienen miedo al médico, y con este juego aprenden que estamos aquí para ayudar.
-      zh: 很多孩子害怕看醫生，透過這個遊戲，他們會明白我們是來幫忙的。
-    - es: La actividad es gratis y es para niños de tres a siete años.
-      zh: 活動免費，對象是三到七歲的兒童。
-    - es: Por favor, los perros y los gatos de verdad, al veterinario.
-      zh: 至於真的小狗小貓，麻煩請帶去看獸醫。
-explanation: 這是衛生所的活動公告，邀請小朋友帶玩偶來「看病」，藉此減少他們對看醫生的恐懼。前兩段用 tú 直接對孩子說話，最後一段才是寫給家長的，活動的真正目的也在那裡。在西班牙的公立醫療體系中，一般看病會先到住家附近的 centro de salud。
+  - - es: Farmacia del Puente
+      zh: 橋頭藥局
+  - - es: ¿Su hijo estudia en la universidad y usted todavía tiene su jarabe de bebé?
+      zh: 兒子都上大學了，您還留著他嬰兒時期的藥水嗎？
+    - es: "Las medicinas no son como el vino: con los años no son mejores, y pueden ser peligrosas."
+      zh: 藥和葡萄酒不一樣：放久了不會更好，還可能有危險。
+  - - es: Esta semana puede traer todas sus medicinas a la farmacia.
+      zh: 這個星期，您可以把家裡所有的藥帶來藥局。
+    - es: Nosotros miramos las fechas con usted.
+      zh: 我們陪您一起檢查日期。
+    - es: Las buenas vuelven a su casa y las viejas van a nuestro contenedor blanco, con su caja.
+      zh: 還能用的讓您帶回家，過期的就連同盒子放進我們的白色回收箱。
+    - es: Son solo diez minutos, es gratis y no necesita cita.
+      zh: 只要十分鐘，不收費，也不用預約。
+  - - es: "Un consejo: el baño y la cocina son malos lugares para las pastillas."
+      zh: 給您一個建議：浴室和廚房都不適合放藥。
+    - es: Es mejor un armario alto en el dormitorio, lejos del agua, del calor y de los niños.
+      zh: 最好放在臥室高處的櫃子裡，遠離水氣、高溫和小孩。
+  - - es: Ainhoa e Ignacio, sus farmacéuticos
+      zh: 您的藥師　艾諾雅、伊格納西歐
+explanation: 這是社區藥局的公告，邀請居民把家裡的藥帶來檢查有沒有過期。西班牙的藥局大多設有白色的回收箱，專收過期或用不到的藥和包裝。公告的三段依序是「為什麼要做」「怎麼做」和「額外的建議」。
 learningPoints:
-  - "**tener fiebre** 是「發燒」；說哪裡痛用 **me duele** 加身體部位，如 **Me duele la cabeza**。"
-  - "**cita** 是看診或辦事的「預約」，「掛號預約」說 **pedir cita**。"
-  - "**receta** 在診所是「處方」，在廚房則是「食譜」。"
-  - "**primero**、**después**、**al final** 用來交代事情的先後順序。"
+  - "**medicina** 泛指「藥」；**jarabe** 是藥水、糖漿，**pastilla** 是藥錠。"
+  - "**farmacia** 是「藥局」，**farmacéutico** 是「藥師」。"
+  - "**cita** 是看病或辦事的「預約」：no necesita cita。"
+  - "**Un consejo** 後面加冒號，是提出建議的簡單說法。"
 grammarNotes:
-  - grammarId: subject-pronouns
-    note: 「el médico eres **tú**」：主詞代名詞平常會省略，這裡特別說出來並放在句尾，強調「就是你」。
-  - grammarId: definite-article
-    note: 「con **el** doctor Ignacio」：提到某人時，doctor、señor 等頭銜前要加定冠詞；當面稱呼則不加。
+  - grammarId: possessives-unstressed
+    note: 「**Su** hijo」的 su 是「您的」，「con **su** caja」的 su 指的卻是藥；su 是誰的，要靠上下文判斷。
+  - grammarId: place-adverbs
+    note: 「**lejos del** agua」：lejos 後面用 de 帶出要遠離的東西。
+  - grammarId: coordination-basic
+    note: 「Ainhoa **e** Ignacio」：下一個字以母音 `i` 開頭時，y 要改成 e。
 questions:
   - id: a1-text-33-q1
-    prompt: ¿Quiénes son los pacientes de este hospital?
-    answer: Los juguetes de los niños.
+    prompt: ¿Para quién es este aviso?
+    answer: Para personas con medicinas viejas en casa.
     distractors:
-      - Los padres de los niños.
-      - Los perros de los vecinos.
-    evidence: abre un hospital de muñecos
-    explanation: 病人是小熊、洋娃娃這些 muñecos，也就是孩子的玩具。家長只是公告的讀者；真的狗要去看獸醫。
+      - Para padres que tienen un bebé enfermo.
+      - Para estudiantes de Medicina de la universidad.
+    evidence: con los años no son mejores, y pueden ser peligrosas
+    explanation: 公告提醒大家，藥放久了可能有危險，請把藥帶來檢查。嬰兒和大學只是開頭的玩笑，用來強調藥放了很多年。
   - id: a1-text-33-q2
-    prompt: ¿Qué hacen los niños el miércoles?
-    answer: Juegan a ser médicos.
+    prompt: ¿Cómo es el servicio de la farmacia?
+    answer: Es rápido y no cuesta dinero.
     distractors:
-      - Comen fruta con la enfermera.
-      - Visitan a niños enfermos.
-    evidence: Ese día, el médico eres tú.
-    explanation: 孩子在遊戲裡當醫生，替玩偶聽心跳、開處方。水果只是處方的內容；活動裡也沒有探望病童這一項。
+      - Es barato, pero solo con cita.
+      - Es en la casa del cliente.
+    evidence: Son solo diez minutos, es gratis y no necesita cita.
+    explanation: 檢查只要十分鐘，而且免費。公告說不用預約；是客人把藥帶到藥局，不是藥師到府服務。
   - id: a1-text-33-q3
-    prompt: ¿Quién puede participar?
-    answer: Una niña de cuatro años con un oso.
+    prompt: ¿Qué lugar es bueno para las medicinas?
+    answer: La habitación de los padres.
     distractors:
-      - Un niño de diez años con un muñeco.
-      - Una niña de seis años con tres muñecas.
-    evidence: es para niños de tres a siete años
-    explanation: 參加者必須是三到七歲，而且只能帶一個玩偶。十歲超過年齡了；六歲雖然可以，卻不能帶三個洋娃娃。
+      - El armario del cuarto de baño.
+      - Un mueble alto de la cocina.
+    evidence: Es mejor un armario alto en el dormitorio
+    explanation: 藥師建議放在臥室裡、小孩拿不到的地方。浴室和廚房有水氣和高溫，就算放在櫃子裡也不適合。

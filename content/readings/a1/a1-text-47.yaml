@@ -2,66 +2,74 @@ id: a1-text-47
 level: A1
 type: email
 topic: education
-titleEs: Ese cuatro no es de mi hijo
-titleZh: 那個四分不是我兒子的
+titleEs: ¡Por fin puedo decir «perro»!
+titleZh: 我終於會唸 perro 了！
 paragraphs:
-  - - es: "Estimada Carmen:"
-      zh: 卡門老師，您好：
-  - - es: Soy la madre de Marc, su alumno de quinto.
-      zh: 我是您五年級學生馬克的媽媽。
-    - es: Mi hijo tiene un cuatro en el trabajo sobre la Tarragona romana y está muy triste, porque siempre saca buenas notas.
-      zh: 我兒子那份「羅馬時代的塔拉戈納」報告只得了四分，他很難過，因為他的成績一向很好。
-  - - es: "Quiero decir la verdad: la autora del trabajo soy yo."
-      zh: 我想說實話：那份報告是我寫的。
-    - es: Marc tiene clase de piano todas las tardes y a veces yo ayudo un poco con los deberes.
-      zh: 馬克每天下午都有鋼琴課，所以我有時候會幫他做一點功課。
-    - es: Bueno, bastante.
-      zh: 好吧，不只一點。
-    - es: Usted dice que hay tres errores en las fechas y que los dibujos son «de un niño de cinco años».
-      zh: 您說報告裡有三個年代寫錯了，插圖「像五歲小孩畫的」。
-    - es: Tengo cuarenta y tres y soy arquitecta.
-      zh: 我今年四十三歲，是建築師。
-  - - es: ¿Puede Marc repetir el trabajo para el lunes?
-      zh: 可以讓馬克重做一份，星期一交嗎？
-    - es: Esta vez quiere trabajar solo, en la biblioteca y muy lejos de mí.
-      zh: 這一次他想自己做，在圖書館做，而且離我遠遠的。
-  - - es: Muchas gracias y perdón,
-      zh: 非常感謝，也很抱歉
-    - es: Claudia Vidal
-      zh: 克勞蒂亞．維達爾
-explanation: 一位媽媽寫信向老師坦承：兒子那份不及格的報告其實是她代寫的。西班牙的成績採十分制，五分及格，所以 un cuatro 就是不及格。塔拉戈納曾是羅馬帝國的重要城市，留有許多古蹟。家長對老師通常直呼名字，即使用 usted 也一樣。
+  - - es: "Querida Carmen:"
+      zh: 親愛的卡門老師：
+  - - es: Soy Claudia, tu alumna taiwanesa del grupo de la mañana.
+      zh: 我是克勞蒂亞，你上午班的台灣學生。
+    - es: Hoy es domingo y no hay clase, pero no puedo esperar.
+      zh: 今天是星期天，不用上課，可是我等不及了。
+    - es: ¡Por fin pronuncio la erre!
+      zh: 我終於會發顫音了！
+    - es: Después de cinco meses, «pero» y «perro» son dos palabras diferentes.
+      zh: 過了五個月，pero（但是）和 perro（狗）總算是兩個不同的字了。
+  - - es: "Hago tus ejercicios todos los días: en el autobús, en el parque y en el supermercado."
+      zh: 我每天都做你給的練習：在公車上、在公園、在超市都練。
+    - es: La gente cree que hay una moto cerca.
+      zh: 大家還以為附近有一輛機車。
+  - - es: Solo tengo un pequeño problema.
+      zh: 我只有一個小問題。
+    - es: Mi erre funciona en la cama, cuando miro al techo.
+      zh: 我的顫音要躺在床上、看著天花板才發得出來。
+    - es: En una silla no funciona, y de pie, tampoco.
+      zh: 坐在椅子上不行，站著也不行。
+  - - es: El examen oral es el jueves y tengo dos preguntas.
+      zh: 星期四就要口試了，我有兩個問題。
+    - es: ¿Tienes diez minutos mañana para practicar conmigo?
+      zh: 你明天有十分鐘可以陪我練習嗎？
+    - es: ¿Y hay un sofá en el aula del examen?
+      zh: 還有，考試的教室裡有沙發嗎？
+  - - es: Un abrazo,
+      zh: 給你一個擁抱，
+    - es: Claudia
+      zh: 克勞蒂亞
+explanation: 台灣學生 Claudia 終於發出西班牙文的顫音，等不及要向老師報喜，只是目前還得躺著才發得出來。華語沒有這個音，練上幾個月是很平常的事。在西班牙的語言學校，學生通常直呼老師的名字，並且用 tú。最後那個問句，要和前一段連起來讀才看得懂。
 learningPoints:
-  - "**nota** 在學校是「成績」；**sacar buenas notas** 是「成績好」。"
-  - "**trabajo** 除了「工作」，也指學校的「報告」；主題用 **sobre** 帶出。"
-  - 年級用序數表示：**quinto** 是五年級；西班牙的小學從 **primero** 念到 **sexto**。
-  - "**para el lunes** 表示期限，意思是「星期一要完成」。"
+  - "**por fin** 是「終於」，用在等了很久的事情上。"
+  - "**pero** 的舌尖只彈一下，**perro** 則要連續顫動，兩個字的意思完全不同。"
+  - "**de pie** 是「站著」。"
+  - "課堂常用字：**alumna**（女學生）、**ejercicio**（練習）、**aula**（教室）、**examen oral**（口試）。"
 grammarNotes:
-  - grammarId: possessives-unstressed
-    note: 「**su** alumno de quinto」、「**Mi** hijo」：信是用 usted 寫的，所以這裡的 su 是「您的」，不是「他的」。
-  - grammarId: noun-gender-people
-    note: 「la **autora** del trabajo」、「soy **arquitecta**」：指女性時，-or 結尾的名詞加 -a，-o 結尾的改成 -a。
+  - grammarId: hay-existence
+    note: 「no **hay** clase」「¿Y **hay** un sofá en el aula del examen?」：說明或詢問「有沒有」某樣東西時用 hay。
+  - grammarId: tambien-tampoco
+    note: 「En una silla no funciona, y de pie, **tampoco**」：接在否定句後面說「也不」，要用 tampoco。
+  - grammarId: opinion-indicative
+    note: 「La gente **cree que** hay una moto cerca」：creer que 後面接陳述式，表示「認為、以為」。
 questions:
   - id: a1-text-47-q1
-    prompt: ¿Qué dice el correo sobre Marc?
-    answer: Es un buen estudiante.
+    prompt: ¿Por qué está contenta Claudia?
+    answer: Porque ya dice bien una letra difícil.
     distractors:
-      - Tiene cinco años.
-      - Va a clases de dibujo.
-    evidence: siempre saca buenas notas
-    explanation: Marc 的成績一向很好，是個好學生。他念五年級，「五歲」是老師對插圖的評語；他下午上的是鋼琴課，不是畫畫課。
+      - Porque ahora tiene un perro en casa.
+      - Porque tiene buena nota en el examen.
+    evidence: ¡Por fin pronuncio la erre!
+    explanation: 她練了五個月，終於發得出顫音。perro 只是她拿來舉例的字，她沒有說自己養狗；考試要到星期四才舉行。
   - id: a1-text-47-q2
-    prompt: ¿De quién son los dibujos del trabajo?
-    answer: De la madre del alumno.
+    prompt: ¿Dónde hace Claudia los ejercicios?
+    answer: En muchos lugares de la ciudad.
     distractors:
-      - De un hermano pequeño.
-      - De la profesora de piano.
-    evidence: la autora del trabajo soy yo
-    explanation: 寫信的媽媽承認報告是她做的，還為插圖的評語報上自己的年齡和職業。信裡沒有提到弟弟，鋼琴老師也和報告無關。
+      - En la casa de su profesora.
+      - En la moto, cuando va a clase.
+    evidence: en el autobús, en el parque y en el supermercado
+    explanation: 她在公車上、公園和超市都在練習。信裡沒有提到老師家；機車是用來形容她練顫音時發出的聲音。
   - id: a1-text-47-q3
-    prompt: ¿Qué quiere hacer Marc ahora?
-    answer: Escribir otro trabajo sin ayuda.
+    prompt: ¿Por qué quiere Claudia un sofá el jueves?
+    answer: Porque en una silla no pronuncia bien.
     distractors:
-      - Ir a la biblioteca con su madre.
-      - Hacer un examen el próximo lunes.
-    evidence: Esta vez quiere trabajar solo
-    explanation: 他想 solo（獨自）重做報告。他去圖書館正是為了離媽媽遠一點；星期一是交報告的期限，不是考試。
+      - Porque el examen oral es muy largo.
+      - Porque en su cama no puede dormir bien.
+    evidence: En una silla no funciona, y de pie, tampoco.
+    explanation: 她坐著、站著都發不出顫音，所以開玩笑說想躺在沙發上考試。信裡沒有說口試要考多久，也沒有說她睡不好。

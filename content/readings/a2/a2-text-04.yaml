@@ -2,72 +2,78 @@ id: a2-text-04
 level: A2
 type: email
 topic: character
-titleEs: Mi padre no está enfadado, es así
-titleZh: 我爸沒有生氣，他就是這樣
+titleEs: Las nueve eran las nueve y media
+titleZh: 說是九點，其實是九點半
 paragraphs:
-  - - es: "Hola, Claudia:"
-      zh: 嗨，克勞蒂亞：
-  - - es: ¡Qué bien, el viernes por fin vienes a Oviedo!
-      zh: 太好了，你星期五終於要來奧維耶多了！
-    - es: Yo salgo tarde de la oficina, así que mi padre va a ir a buscarte a la estación.
-      zh: 我那天很晚才下班，所以我爸爸會去車站接你。
-    - es: Todavía no lo conoces y tengo que explicarte algunas cosas.
-      zh: 你還沒見過他，有幾件事我得先跟你說明。
-  - - es: Mi padre es muy serio y bastante callado.
-      zh: 我爸爸很嚴肅，話也相當少。
-    - es: Vas a pensar que está enfadado, pero solo es tímido.
-      zh: 你會以為他在生氣，但他只是害羞。
-    - es: Si en el coche no dice nada, pregúntale por sus manzanos, que son su tema favorito.
-      zh: 如果他在車上都不說話，就問問他的蘋果樹，那是他最愛的話題。
-  - - es: En realidad, es el hombre más cariñoso del mundo, pero a su manera.
-      zh: 其實他是世界上最疼人的人，只是有他自己的方式。
-    - es: Nunca me ha dicho «te quiero», pero todos los domingos mira si las ruedas de mi bici tienen aire.
-      zh: 他從來沒對我說過「我愛你」，卻每個星期天都檢查我的腳踏車輪胎有沒有氣。
-    - es: Y cuando alguien le cae bien, después de cenar pela una manzana y se la pone en el plato.
-      zh: 而且他要是喜歡一個人，晚餐後就會削一顆蘋果，放到對方的盤子裡。
-    - es: ¡Mi novio tuvo que esperar dos años para recibir la suya!
-      zh: 我男朋友等了兩年才拿到他的那一顆！
-  - - es: "Mi madre es todo lo contrario: es abierta, curiosa y muy habladora."
-      zh: 我媽媽則完全相反：她外向、好奇，又很愛說話。
-    - es: Con ella solo necesitas un poco de paciencia.
-      zh: 跟她相處，你只需要一點耐心。
-  - - es: Un beso y buen viaje,
-      zh: 親一個，祝你一路順風！
+  - - es: "Hola, Nacho:"
+      zh: 嗨，納丘：
+  - - es: Sé que estás enfadado porque ayer nos esperaste media hora en la puerta del restaurante.
+      zh: 我知道你在生氣，因為昨天你在餐廳門口等了我們半小時。
+    - es: "Tengo que contarte la verdad: la mesa era para las nueve y media, pero a ti te dijimos a las nueve."
+      zh: 我得跟你說實話：位子訂的是九點半，可是我們跟你說九點。
+    - es: Lo hacemos desde hace seis años.
+      zh: 我們這樣做已經六年了。
+  - - es: Eres generoso, divertido y muy cariñoso, pero no eres nada puntual.
+      zh: 你大方、風趣，對人又很熱情，可是你一點也不準時。
+    - es: No eres vago; el problema es que eres demasiado sociable.
+      zh: 你並不懶，問題是你太愛交朋友了。
+    - es: Sales de casa a tiempo y luego te paras a hablar con todo Oviedo.
+      zh: 你準時出門，然後一路停下來跟全奧維耶多的人聊天。
+    - es: Con nuestro sistema, tú llegabas tranquilo y Claudia, que es tan impaciente, no se ponía nerviosa.
+      zh: 有了這套辦法，你可以從容地到，急性子的克勞蒂亞也不會焦躁。
+  - - es: No sabíamos que este año querías cambiar.
+      zh: 我們不知道你今年想改掉這個毛病。
+    - es: Me lo ha contado hoy tu hermana y me he sentido fatal.
+      zh: 今天你姊姊告訴我這件事，我覺得很過意不去。
+    - es: Perdónanos, por favor.
+      zh: 請原諒我們。
+    - es: A partir de ahora vamos a ser sinceros contigo.
+      zh: 從現在起，我們會對你說實話。
+  - - es: El sábado vamos al cine y tu entrada la pagamos nosotros.
+      zh: 星期六我們要去看電影，你的票由我們請客。
+    - es: La película empieza a las siete.
+      zh: 電影七點開始。
+    - es: A las siete de verdad, Nacho, no a las siete y media.
+      zh: 是真的七點，納丘，不是七點半。
+  - - es: Un beso,
+      zh: 親一個，
     - es: Elena
       zh: 艾蓮娜
-explanation: 艾蓮娜在朋友來訪前寫信，先幫她「打預防針」：爸爸看起來很兇，其實只是不擅長表達。信中每提出一種個性，後面多半跟著一個具體的例子，遇到不認得的形容詞，可以靠例子猜意思。奧維耶多所在的阿斯圖里亞斯以蘋果和蘋果酒聞名。
+explanation: 朋友們多年來都把約定的時間說早半小時，好應付愛遲到的納丘，沒想到他第一次準時就讓這件事穿幫，艾蓮娜只好寫信道歉。她先稱讚優點，再說缺點，這是談別人個性時比較委婉的做法。信末一再強調時間，是怕他知道真相以後自動晚半小時到。
 learningPoints:
-  - "**ir a buscar a alguien** 在這裡是「去接某人」，不是「去尋找」。"
-  - "**callado**（話少的）的相反詞是 **hablador**，陰性是 habladora。"
-  - "**caer bien** 表示對一個人有好感，不帶戀愛的意思，句型和 gustar 一樣：Tu padre me cae bien。"
-  - "**a su manera** 是「用他自己的方式」；**todo lo contrario** 是「完全相反」。"
+  - "**puntual** 是「準時的」；**impaciente**（沒耐心的）是 paciente 的反義詞。"
+  - "描述個性的形容詞：**generoso**（大方的）、**cariñoso**（親切熱情的）、**vago**（懶惰的）、**sincero**（坦誠的）。"
+  - "**a tiempo** 是「及時、來得及」；**a partir de ahora** 是「從現在起」。"
+  - "**sentirse fatal** 是口語的「感覺糟透了」，可以指身體，也可以指心情。"
 grammarNotes:
   - grammarId: ser-vs-estar-quality-state
-    note: 「Vas a pensar que **está** enfadado, pero solo **es** tímido」：一時的情緒用 estar，個性用 ser。
-  - grammarId: combined-object-pronouns
-    note: 「pela una manzana y **se la** pone en el plato」：la 指蘋果；指對方的 le 放在 la 前面時要變成 se。
+    note: 「**estás** enfadado」是一時的情緒，用 estar；「**Eres** generoso」是個性，用 ser。
+  - grammarId: hace-desde-desde-hace
+    note: 「Lo hacemos **desde hace** seis años」：desde hace 加一段時間，搭配現在式，表示持續到現在。
+  - grammarId: prepositional-pronouns
+    note: 「a **ti** te dijimos」「sinceros **contigo**」：tú 在介系詞後面變成 ti，和 con 連用則是 contigo。
 questions:
   - id: a2-text-04-q1
-    prompt: ¿Por qué no va Elena a la estación el viernes?
-    answer: Porque tiene que trabajar.
+    prompt: ¿Por qué tuvo que esperar Nacho ayer?
+    answer: Porque sus amigos le dieron una hora falsa.
     distractors:
-      - Porque tiene la bici rota.
-      - Porque va a cenar con su novio.
-    evidence: Yo salgo tarde de la oficina
-    explanation: 她很晚才離開辦公室，也就是還得工作。腳踏車和男朋友都只是用來說明爸爸個性的例子，和接人無關。
+      - Porque el restaurante no tenía mesas libres.
+      - Porque sus amigos se olvidaron de la cena.
+    evidence: la mesa era para las nueve y media, pero a ti te dijimos a las nueve
+    explanation: 朋友故意把時間說早了半小時，他卻準時到了。位子早就訂好，朋友也沒有忘記，只是照真正的時間出現。
   - id: a2-text-04-q2
-    prompt: ¿Qué puede hacer Claudia si el padre de Elena no habla?
-    answer: Preguntarle por sus árboles.
+    prompt: Según Elena, ¿por qué suele llegar tarde Nacho?
+    answer: Porque charla con mucha gente por el camino.
     distractors:
-      - Preguntarle por su coche.
-      - Preguntarle por qué está enfadado.
-    evidence: pregúntale por sus manzanos, que son su tema favorito
-    explanation: manzanos 是蘋果樹，那是他最愛聊的事。車子只是他們說話的地點；他也沒有生氣，只是害羞。
+      - Porque necesita mucho tiempo para salir de casa.
+      - Porque es perezoso y no le gusta andar.
+    evidence: te paras a hablar con todo Oviedo
+    explanation: 他太愛交際，一路上不停跟人聊天。艾蓮娜說他出門的時間沒有問題，也明說他並不懶。
   - id: a2-text-04-q3
-    prompt: ¿Qué hace el padre cuando una persona le parece simpática?
-    answer: Le prepara una fruta.
+    prompt: ¿Qué van a hacer los amigos el sábado?
+    answer: Invitar a Nacho a ver una película.
     distractors:
-      - Le dice algo cariñoso.
-      - Le presta una bicicleta.
-    evidence: cuando alguien le cae bien, después de cenar pela una manzana y se la pone en el plato
-    explanation: 他表達好感的方式是替對方削蘋果。他連對女兒都不說親暱的話；腳踏車是女兒的，他只是幫忙檢查輪胎。
+      - Cenar con la hermana de Nacho.
+      - Llegar al cine a las siete y media.
+    evidence: vamos al cine y tu entrada la pagamos nosotros
+    explanation: 朋友要幫他付電影票，也就是請他看電影。他的姊姊只是說出他想改變的人；電影真的是七點開始，不是七點半。

@@ -2,68 +2,72 @@ id: a2-text-05
 level: A2
 type: notice
 topic: food
-titleEs: Buscamos el secreto de una sopa de ajo
-titleZh: 尋找大蒜湯的祕方
+titleEs: En este restaurante se come al revés
+titleZh: 本餐廳倒著上菜
 paragraphs:
-  - - es: El bar La Cuchara de Palo pide ayuda a sus clientes
-      zh: 「木湯匙」酒吧請各位顧客幫忙
-  - - es: Durante cuarenta años, nuestra abuela preparó en este bar la mejor sopa de ajo de León.
-      zh: 我們的奶奶在這家酒吧煮了四十年的大蒜湯，那是全雷昂最好喝的。
-    - es: Cocinaba siempre sola y con la puerta cerrada.
-      zh: 她做菜時總是一個人，還把門關上。
-    - es: "Cuando murió, nos dejó esta receta: «Pan duro, ajo, aceite, pimentón, agua, sal y un poco de lo de siempre»."
-      zh: 她過世時，留給我們這份食譜：「乾硬的麵包、大蒜、油、紅椒粉、水、鹽，再加一點每次都放的那個。」
-    - es: Pero ¿qué es «lo de siempre»?
-      zh: 可是，「每次都放的那個」到底是什麼？
-    - es: Ya hemos probado con jamón, con huevo y con vino blanco, y la sopa está rica, pero no sabe igual.
-      zh: 我們已經試過火腿、雞蛋和白酒，湯是好喝，味道卻不一樣。
-  - - es: Por eso buscamos a antiguos clientes con buena memoria.
-      zh: 因此，我們要找記性好的老顧客。
-    - es: Si usted tomó alguna vez la sopa de la abuela, venga el jueves a las ocho de la tarde.
-      zh: 如果您喝過奶奶的湯，請在星期四晚上八點過來。
-    - es: Vamos a servir cinco sopas diferentes y usted solo tiene que decirnos cuál se parece más a la original.
-      zh: 我們會端出五種不同的湯，您只要告訴我們哪一種最像原來的味道。
-    - es: No hay que pagar nada, pero solo tenemos veinte sillas, así que apúntese antes en la barra.
-      zh: 完全不用付費，不過我們只有二十張椅子，所以請先到吧台報名。
-  - - es: "Si descubrimos el secreto, hay premio para todos los participantes: ¡sopa gratis hasta el final del invierno!"
-      zh: 如果找出了祕方，所有參加者都有獎：免費喝湯，一直喝到冬天結束！
-    - es: Mario y Jimena
-      zh: 馬力歐與希梅娜
-explanation: 接手家族酒吧的孫子孫女貼出告示，請老顧客幫忙找出奶奶食譜裡沒寫清楚的那一味。大蒜湯是卡斯提亞－雷昂的傳統家常菜，用放硬的麵包煮成，冬天特別受歡迎。讀這類告示時，要找出誰可以參加、什麼時候，以及事先要做什麼。
+  - - es: "Mesón La Mula Blanca: lea esto antes de sentarse"
+      zh: 白騾餐館：入座前請先看這裡
+  - - es: Nuestros camareros no se han equivocado.
+      zh: 我們的服務生沒有弄錯。
+    - es: Aquí servimos cocido, el plato típico de Astorga, y este cocido se come al revés.
+      zh: 本店供應的是阿斯托加的名菜鷹嘴豆燉鍋，而這種燉鍋要倒著吃。
+    - es: Primero llegan siete tipos de carne; luego, los garbanzos con verdura, y al final, la sopa.
+      zh: 先上七種肉，接著是鷹嘴豆配蔬菜，最後才是湯。
+  - - es: ¿Por qué?
+      zh: 為什麼呢？
+    - es: Nadie lo sabe con seguridad.
+      zh: 沒有人確切知道。
+    - es: Dicen que, hace dos siglos, unos soldados empezaban por la carne porque el enemigo podía llegar en cualquier momento.
+      zh: 據說兩百年前，有一群士兵總是先吃肉，因為敵人隨時可能出現。
+    - es: Si tenían que salir corriendo, preferían dejar en la mesa la sopa.
+      zh: 萬一得拔腿就跑，他們寧可留在桌上的是湯。
+  - - es: Si es su primera vez, siga nuestros consejos.
+      zh: 如果您是第一次吃，請聽我們的建議。
+    - es: No hace falta pedir nada más, y es mejor no tocar el pan, porque muchos clientes no llegan a la sopa.
+      zh: 不必再點別的菜，麵包也最好別碰，因為很多客人撐不到喝湯。
+    - es: Si no puede terminar, pídanos una caja y ya tiene la comida de mañana.
+      zh: 如果吃不完，請跟我們要個盒子，明天的午餐就有著落了。
+  - - es: Solo servimos cocido a mediodía, porque es demasiado fuerte para la cena.
+      zh: 燉鍋只在中午供應，當晚餐實在太撐了。
+    - es: De postre hay natillas, pero no se puede empezar por ellas (lo sentimos, niños).
+      zh: 甜點是卡士達，不過不能從甜點開始吃（小朋友，抱歉了）。
+  - - es: Mario y Jimena
+      zh: 馬力歐、希梅娜
+explanation: 這是餐廳貼在門口的說明，向外地客人解釋上菜順序為什麼是反的。cocido 是用鷹嘴豆、肉和蔬菜燉成的家常菜，一般先喝湯、最後吃肉；雷昂省阿斯托加（Astorga）一帶的吃法正好相反。看到 Dicen que 就要知道，接下來只是傳說，不一定是史實。
 learningPoints:
-  - "**lo de siempre** 是「老樣子、每次的那個」；熟客點餐時也常這樣說。"
-  - "**saber** 也有「嚐起來」的意思：no sabe igual 是「味道不一樣」，sabe a ajo 是「有大蒜味」。"
-  - "**pimentón** 是紅椒粉，別和 pimiento（甜椒）、pimienta（胡椒）混淆。"
-  - "**apuntarse** 是「報名、登記」；**la barra** 是酒吧的吧台。"
+  - "**al revés** 是「顛倒、反過來」。"
+  - "**plato típico** 是某個地方的「特色菜」；**de postre** 是「甜點方面、當作甜點」。"
+  - "**empezar por** 是「從……開始」：empezaban por la carne。"
+  - "**no hace falta** 加原形動詞，表示「不必……」。"
 grammarNotes:
-  - grammarId: ya-todavia
-    note: 「**Ya** hemos probado con jamón」：ya 搭配現在完成式，表示到目前為止「已經」做過。
+  - grammarId: connectors-sequence-result
+    note: 「**Primero** llegan siete tipos de carne; **luego**, los garbanzos con verdura, y **al final**, la sopa」：這三個詞依序標出先後。
   - grammarId: imperative-usted-ustedes
-    note: 「**venga** el jueves」、「**apúntese** antes en la barra」：對顧客用 usted 的命令式；代名詞 se 要接在動詞後面連寫。
-  - grammarId: obligation-tener-que-hay-que
-    note: 「No **hay que** pagar nada」不指明對象，表示「不必」；「usted solo **tiene que** decirnos」則明確指出是誰要做。
+    note: 「**lea** esto」「**siga** nuestros consejos」「**pídanos** una caja」：店家對顧客說話，用 usted 的命令式。
+  - grammarId: conditional-si-present
+    note: 「**Si** no **puede** terminar, pídanos una caja」：si 加現在式提出可能的狀況，後面用命令式說該怎麼做。
 questions:
   - id: a2-text-05-q1
-    prompt: ¿Qué problema tienen Mario y Jimena?
-    answer: No conocen uno de los ingredientes.
+    prompt: ¿Qué tiene de especial el cocido de este restaurante?
+    answer: El orden de los platos.
     distractors:
-      - Han perdido el papel con la receta.
-      - No encuentran un cocinero para el bar.
-    evidence: Pero ¿qué es «lo de siempre»?
-    explanation: 食譜還在他們手上，只是看不懂最後一樣材料是什麼。他們要找的是老顧客，不是廚師。
+      - El precio del menú.
+      - La ropa de los camareros.
+    evidence: este cocido se come al revés
+    explanation: 這種燉鍋先吃肉、最後喝湯，特別之處在於順序。告示沒有提到價格；提到服務生，只是為了說明他們沒有上錯菜。
   - id: a2-text-05-q2
-    prompt: ¿Qué van a hacer los clientes el jueves?
-    answer: Probar varios platos y elegir uno.
+    prompt: Según la historia, ¿por qué comían así los soldados?
+    answer: Porque no sabían si iban a poder terminar.
     distractors:
-      - Cocinar una sopa con los dueños.
-      - Traer recetas antiguas de su familia.
-    evidence: Vamos a servir cinco sopas diferentes y usted solo tiene que decirnos cuál se parece más a la original.
-    explanation: 顧客要試喝五種湯，選出最像原味的一種。湯由店家準備，顧客不用下廚，也不用帶食譜。
+      - Porque la sopa estaba demasiado caliente.
+      - Porque querían guardar la carne para la cena.
+    evidence: el enemigo podía llegar en cualquier momento
+    explanation: 敵人隨時可能出現，飯不一定吃得完，所以先吃最好的肉。文中沒有說湯太燙；肉是最先吃掉的，並沒有留到晚上。
   - id: a2-text-05-q3
-    prompt: ¿Qué es necesario para participar?
-    answer: Reservar un sitio.
+    prompt: ¿Qué recomienda el restaurante a los nuevos clientes?
+    answer: Comer solo el cocido.
     distractors:
-      - Comprar una entrada.
-      - Llevar una silla.
-    evidence: solo tenemos veinte sillas, así que apúntese antes en la barra
-    explanation: 座位有限，所以要先到吧台登記。活動免費，不用買票；提到椅子只是說明名額只有二十個。
+      - Tomar la sopa con pan.
+      - Venir a la hora de cenar.
+    evidence: No hace falta pedir nada más, y es mejor no tocar el pan
+    explanation: 燉鍋的分量很大，店家建議不要加點，連麵包都別碰。燉鍋只在中午供應，晚餐時間吃不到。

@@ -2,77 +2,76 @@ id: a2-text-12
 level: A2
 type: email
 topic: services
-titleEs: Unos pantalones rosas para San Fermín
-titleZh: 穿粉紅長褲過聖費爾明節？
+titleEs: Ya sé quién gasta tanta agua
+titleZh: 我知道是誰用掉那麼多水了
 paragraphs:
-  - - es: "Estimados señores de la tintorería La Espuma:"
-      zh: 「泡泡」洗衣店，您好：
-  - - es: Les escribo porque tengo un problema urgente.
-      zh: 我寫這封信，是因為有個緊急的問題。
-    - es: La semana pasada les llevé dos pantalones blancos, dos camisas del mismo color y un pañuelo rojo.
-      zh: 上星期我送了兩條白長褲、兩件同色的襯衫和一條紅領巾到貴店。
-    - es: Me atendió Alba, una empleada muy amable, y pagué veintiocho euros.
-      zh: 接待我的是很親切的店員阿爾芭，我付了二十八歐元。
-    - es: Esta mañana he recogido la ropa y he abierto la bolsa en casa.
-      zh: 今天早上我把衣服領回來，到家才打開袋子。
-    - es: Las camisas están perfectas, pero los pantalones ahora son de color rosa.
-      zh: 襯衫完全沒問題，長褲卻變成粉紅色了。
-    - es: Creo que alguien los lavó con el pañuelo.
-      zh: 我想是有人把長褲和領巾放在一起洗了。
-  - - es: Como saben, las fiestas de San Fermín empiezan pasado mañana y toda Pamplona se viste de blanco.
-      zh: 如各位所知，聖費爾明節後天就要開始，全潘普洛納的人都會穿白色。
-    - es: Yo toco la trompeta en una banda de cuarenta músicos y voy en la primera fila.
-      zh: 我在一個四十人的樂隊裡吹小號，而且走在第一排。
-    - es: No tengo nada contra el rosa, pero no quiero salir así en la televisión.
-      zh: 我對粉紅色沒有意見，但我不想穿成這樣上電視。
-  - - es: ¿Pueden volver a lavarlos hoy mismo?
-      zh: 能不能請貴店今天就重洗一次？
-    - es: Si no quedan blancos, les pido el dinero para comprar otros.
-      zh: 如果洗不白，就請貴店出錢讓我買新的。
-    - es: Les envío una foto y una copia del recibo.
-      zh: 隨信附上照片和收據影本。
-    - es: Por favor, llámenme antes de las cinco, porque después tengo ensayo y no oigo el móvil.
-      zh: 麻煩在五點以前打電話給我，因為之後我要排練，會聽不到手機響。
+  - - es: "Estimados señores:"
+      zh: 敬啟者：
+  - - es: La semana pasada les escribí para protestar por mi última factura del agua.
+      zh: 上星期我曾寫信給貴公司，對最近一期的水費帳單提出抗議。
+    - es: Normalmente pago unos treinta euros, y esta vez eran noventa.
+      zh: 我平常大約繳三十歐元，這一次卻是九十歐元。
+    - es: Les dije que vivo sola, que paso el día en la oficina y que su contador estaba roto.
+      zh: 我當時說，我一個人住，整天都在辦公室，是你們的水表壞了。
+    - es: Ustedes, muy amables, me dieron cita con un técnico para este viernes.
+      zh: 你們很客氣，替我約了技術人員這個星期五過來。
+  - - es: Pues bien, ayer me quedé a trabajar en casa y a las once oí agua en la cocina.
+      zh: 結果，昨天我留在家裡工作，十一點時聽到廚房有水聲。
+    - es: Era Nicolás, mi gato.
+      zh: 原來是我的貓尼可拉斯。
+    - es: Ha aprendido a abrir el grifo con la cabeza.
+      zh: 牠學會了用頭把水龍頭頂開。
+    - es: Bebe un poco, juega un rato y se va a dormir.
+      zh: 牠喝幾口，玩一會兒，然後就去睡覺。
+    - es: Por desgracia, todavía no ha aprendido a cerrarlo.
+      zh: 很不幸，牠還沒學會怎麼關。
+    - es: Eso lo hace mi madre, que viene a mediodía a darle de comer y pensaba que la despistada era yo.
+      zh: 關水的是我媽媽，她每天中午來餵貓，一直以為是我糊塗忘了關。
+  - - es: Por eso quiero anular la visita del técnico y pedirles perdón.
+      zh: 因此，我想取消技術人員的到府檢查，並向你們道歉。
+    - es: "También tengo una pregunta: ¿puedo pagar la mitad este mes y el resto el mes que viene?"
+      zh: 另外想請問：我可以這個月先繳一半，剩下的下個月再繳嗎？
+    - es: Acabo de comprar un grifo nuevo y el culpable no tiene dinero.
+      zh: 我剛買了新的水龍頭，而肇事者身上沒有錢。
   - - es: Atentamente,
-      zh: 謹此致意
-    - es: Nicolás Goñi
-      zh: 尼可拉斯．戈尼
-explanation: 這是一封客氣但立場明確的客訴信，結構很典型：說明來意、敘述經過、解釋為什麼緊急，最後提出要求。潘普洛納的聖費爾明節（奔牛節）每年七月六日到十四日舉行，大家都穿一身白，再繫上紅領巾。
+      zh: 謹此致意，
+    - es: Alba Goñi
+      zh: 阿爾芭．戈尼
+explanation: 阿爾芭先前向自來水公司申訴水費太高，查出真相後，只好再寫一封信撤回。信的三段依序是先前的聯絡經過、新的發現和這一次的請求。內容雖然好笑，格式仍然很正式：用 Estimados señores 開頭，以 ustedes 稱呼對方，最後用 Atentamente 結尾。
 learningPoints:
-  - "正式書信以 **Estimados señores** 加冒號開頭，以 **Atentamente** 結尾。"
-  - "**Les escribo porque…** 是正式信件說明來意的常用句型。"
-  - "**tintorería** 是提供乾洗、整燙的洗衣店；送洗用 llevar，取件用 **recoger**。"
-  - "**pasado mañana** 是「後天」；**hoy mismo** 強調「就在今天」。"
-  - "**vestirse de** 加顏色，表示「穿某種顏色的衣服」。"
+  - "**factura** 是水、電、電話等的「帳單」；**contador** 是水表或電表。"
+  - "開、關水龍頭說 **abrir el grifo** 和 cerrar el grifo。"
+  - "**dar cita** 是「替人安排預約」，**anular** 則是「取消」。"
+  - "**por desgracia** 是「不幸的是」；**despistado** 形容人糊塗、常忘東忘西。"
 grammarNotes:
-  - grammarId: perfect-vs-preterite
-    note: 「La semana pasada les **llevé**」發生在已經結束的時段，用簡單過去式；「Esta mañana **he recogido**」是今天的事，用現在完成式。
-  - grammarId: periphrases-empezar-acabar-volver
-    note: 「¿Pueden **volver a lavarlos** hoy mismo?」：volver a 加原形動詞，表示「再做一次」。
   - grammarId: indirect-object-pronouns
-    note: 「**Les** envío una foto」：les 在這裡指收信的 ustedes，意思是「寄給各位」。
+    note: 「**les** escribí」「pedir**les** perdón」：這裡的 les 指 ustedes，也就是收信的公司。
+  - grammarId: ya-todavia
+    note: 「**todavía no** ha aprendido a cerrarlo」：todavía no 搭配現在完成式，表示到現在還沒發生。
+  - grammarId: periphrases-empezar-acabar-volver
+    note: 「**Acabo de comprar** un grifo nuevo」：acabar de 加原形動詞，表示「剛剛做了」。
 questions:
   - id: a2-text-12-q1
-    prompt: ¿Por qué escribe Nicolás a la tintorería?
-    answer: Parte de su ropa ha cambiado de color.
+    prompt: ¿Qué pensaba Alba la semana pasada?
+    answer: Que un aparato de la empresa funcionaba mal.
     distractors:
-      - Le han dado la bolsa de otro cliente.
-      - Una empleada ha sido antipática con él.
-    evidence: Las camisas están perfectas, pero los pantalones ahora son de color rosa.
-    explanation: 他的白長褲被染成了粉紅色。袋子裡確實是他自己的衣服；他也稱讚店員很親切。
+      - Que su madre usaba demasiada agua en la cocina.
+      - Que la factura era de otro cliente.
+    evidence: su contador estaba roto
+    explanation: 她在上一封信裡說是自來水公司的水表壞了。她沒有懷疑過媽媽，也沒有說帳單寄錯了人。
   - id: a2-text-12-q2
-    prompt: ¿Por qué tiene prisa Nicolás?
-    answer: Porque va a actuar en las fiestas.
+    prompt: ¿Qué hace la madre de Alba cuando va a la casa?
+    answer: Pone comida al gato y cierra el grifo.
     distractors:
-      - Porque se va de Pamplona en dos días.
-      - Porque empieza a trabajar en la televisión.
-    evidence: Yo toco la trompeta en una banda de cuarenta músicos y voy en la primera fila.
-    explanation: 節慶後天開始，他要穿白衣隨樂隊演出。他沒有要離開潘普洛納；提到電視只是怕被拍到，不是要去電視台上班。
+      - Abre el grifo para dar agua al gato.
+      - Juega con el gato y duerme un rato.
+    evidence: Eso lo hace mi madre, que viene a mediodía a darle de comer
+    explanation: Eso 指前一句的「關水龍頭」，所以媽媽是來餵貓，順手把水關掉。打開水龍頭、玩一會兒再去睡覺的都是貓。
   - id: a2-text-12-q3
-    prompt: ¿Qué solución propone primero?
-    answer: Limpiar otra vez los pantalones.
+    prompt: ¿Qué pide ahora Alba a la empresa?
+    answer: Pagar la factura en dos veces.
     distractors:
-      - Comprar unos pantalones nuevos.
-      - Recuperar los veintiocho euros.
-    evidence: ¿Pueden volver a lavarlos hoy mismo?
-    explanation: 他先請店家重洗。買新長褲是洗不白時的第二個辦法；他並沒有要求退還二十八歐元的洗衣費。
+      - Cambiar el día de la visita.
+      - Recibir un grifo nuevo gratis.
+    evidence: ¿puedo pagar la mitad este mes y el resto el mes que viene?
+    explanation: 她想這個月繳一半、下個月繳另一半。到府檢查是要取消，不是改期；水龍頭她已經自己買好了。

@@ -2,66 +2,72 @@ id: a2-text-14
 level: A2
 type: article
 topic: nature
-titleEs: Cincuenta noches junto a un nido de tortuga
-titleZh: 守在海龜卵窩旁的五十個夜晚
+titleEs: El árbol que se quita el abrigo cada nueve años
+titleZh: 每九年脫一次外套的樹
 paragraphs:
-  - - es: Una noche de julio, Antonio Ros estaba pescando en una playa cerca de Cartagena cuando vio una piedra enorme que salía del mar.
-      zh: 七月的某個晚上，安東尼奧．羅斯正在卡塔赫納附近的海灘釣魚，忽然看見一塊大石頭從海裡冒出來。
-    - es: La «piedra» subió por la arena, hizo un agujero y puso ochenta huevos.
-      zh: 那塊「石頭」爬上沙灘，挖了一個洞，產下八十顆蛋。
-    - es: Era una tortuga marina.
-      zh: 原來是一隻海龜。
-    - es: Antonio no se acercó ni le hizo fotos; apagó su linterna y llamó a Emergencias.
-      zh: 安東尼奧沒有靠近，也沒有拍照；他關掉手電筒，打了緊急專線。
-  - - es: «Hizo lo correcto, porque con la luz y el ruido estos animales se asustan y vuelven al agua», explica el biólogo Luis Cano.
-      zh: 生物學家路易斯．卡諾解釋：「他做得很對，因為燈光和噪音會嚇到這種動物，讓牠們退回海裡。」
-    - es: Según él, antes las tortugas casi nunca ponían huevos en esta costa, pero ahora vienen más, probablemente porque el mar está más caliente.
-      zh: 據他說，以前海龜幾乎不在這一帶的海岸產卵，現在卻來得比較多，可能是因為海水變暖了。
-  - - es: Durante cincuenta días y cincuenta noches, un grupo de vecinos cuidó el nido.
-      zh: 整整五十個日夜，一群居民守護著這窩蛋。
-    - es: Antonio, que está jubilado, no faltó ni una noche.
-      zh: 已經退休的安東尼奧一晚也沒缺席。
-    - es: Por fin, a principios de septiembre, nacieron sesenta y dos tortugas tan pequeñas como una galleta.
-      zh: 終於，在九月初，六十二隻像餅乾一樣小的海龜出生了。
-  - - es: Las tortugas suelen poner sus huevos en la zona donde nacieron, pero tardan unos veinticinco años en hacerse adultas.
-      zh: 海龜通常會回到自己出生的地區產卵，不過牠們要花大約二十五年才會成年。
-    - es: «Yo tengo setenta, así que he dejado de fumar», dice Antonio.
-      zh: 安東尼奧說：「我今年七十歲，所以我把菸戒了。」
-explanation: 這篇地方新聞報導一位釣客遇見海龜上岸產卵的經過。近年來，海龜在西班牙地中海沿岸產卵的紀錄確實變多了，民眾遇到時應該保持距離，並撥打緊急專線 112。結尾那句話要和前一句的「二十五年」連起來讀，才懂他為什麼戒菸。
+  - - es: Si viaja en verano por Extremadura, va a ver unos árboles con el tronco naranja y un número pintado.
+      zh: 夏天到埃斯特雷馬杜拉旅行，您會看到一些樹幹是橘色的樹，上面還漆著一個數字。
+    - es: Muchos turistas creen que están enfermos o que alguien va a cortarlos.
+      zh: 許多遊客以為這些樹生病了，或是有人要把它們砍掉。
+    - es: En realidad, están sanos y acaban de dar su corcho, el material que cierra las botellas de vino.
+      zh: 其實它們很健康，只是剛採收過軟木，也就是用來塞葡萄酒瓶的那種材料。
+  - - es: El corcho es como un abrigo que protege al árbol del frío, del calor e incluso del fuego.
+      zh: 軟木就像一件外套，替樹擋住寒冷、炎熱，甚至還能防火。
+    - es: Antonio Vega lo saca a mano, con un hacha, igual que su abuelo.
+      zh: 安東尼奧．維加和他爺爺一樣，拿斧頭用手工把軟木剝下來。
+    - es: «Hay que trabajar con mucho cuidado», explica.
+      zh: 「做這份工作必須非常小心。」他解釋。
+    - es: «Si lo haces bien, el árbol no sufre y el corcho vuelve a crecer».
+      zh: 「只要做得好，樹就不會受傷，軟木也會再長出來。」
+  - - es: Después hay que esperar nueve años.
+      zh: 接下來就得等上九年。
+    - es: Por eso Antonio pinta en el tronco el último número del año, y así sabe cuándo tiene que volver.
+      zh: 所以安東尼奧會在樹幹漆上當年年份的最後一個數字，這樣就知道什麼時候該再來。
+    - es: Mientras tanto, el bosque es de los ciervos, las águilas y las cigüeñas negras.
+      zh: 在這段期間，森林屬於鹿、老鷹和黑鸛。
+  - - es: Uno de estos árboles necesita más de cuarenta años para dar corcho de buena calidad.
+      zh: 這種樹要長四十多年，才能產出品質好的軟木。
+    - es: Antonio tiene sesenta y el invierno pasado plantó doscientos árboles.
+      zh: 安東尼奧今年六十歲，去年冬天他種了兩百棵。
+    - es: «No son para mí», dice.
+      zh: 「這些不是為我自己種的。」他說。
+    - es: «Los míos los plantó alguien que no me conocía».
+      zh: 「我現在採的這些，也是某個不認識我的人種下的。」
+explanation: 這篇報導從遊客的誤會說起，介紹軟木塞的來源。軟木是栓皮櫟的樹皮，採收時不必砍樹；西班牙的產量僅次於葡萄牙，主要產地在安達魯西亞和埃斯特雷馬杜拉。文中有好幾個數字，要分清楚哪個是採收的間隔、哪個是樹齡、哪個是人的年紀。
 learningPoints:
-  - "**poner huevos** 是「產卵、下蛋」；**nido** 是「巢、窩」。"
-  - "**a principios de** 是「在……初」；月中、月底則說 a mediados de、a finales de。"
-  - "**tardar** 加時間，再加 **en** 和原形動詞，表示「花多久才……」。"
-  - "**dejar de** 加原形動詞是「不再做某事」：dejar de fumar 就是戒菸。"
+  - "**corcho** 是「軟木、軟木塞」，**tronco** 是「樹幹」，**bosque** 是「森林」。"
+  - "**en realidad** 是「其實」，常用來更正前面的錯誤想法。"
+  - "**a mano** 是「用手工」；**con cuidado** 是「小心地」。"
+  - "**mientras tanto** 是「在這段期間」。"
 grammarNotes:
-  - grammarId: preterite-irregular
-    note: 「**hizo** un agujero y **puso** ochenta huevos」：hacer 和 poner 的簡單過去式字根不規則，字尾 -o 不帶重音。
-  - grammarId: imperfect-description-habit
-    note: 「antes las tortugas casi nunca **ponían** huevos en esta costa」：用未完成過去式說以前的常態，和 ahora 形成對比。
-  - grammarId: comparison-equality
-    note: 「**tan** pequeñas **como** una galleta」：tan 不變化，形容詞 pequeñas 則要和 tortugas 性數一致。
+  - grammarId: periphrases-empezar-acabar-volver
+    note: 「**acaban de dar** su corcho」表示剛剛發生；「el corcho **vuelve a crecer**」表示再一次發生。
+  - grammarId: obligation-tener-que-hay-que
+    note: 「**hay que** esperar nueve años」不指特定的人；「cuándo **tiene que** volver」的主詞則是安東尼奧。
+  - grammarId: article-stressed-a
+    note: 「con **un hacha**」：hacha 是陰性名詞，但開頭是重讀的 `a` 音，所以單數用 el 或 un。
 questions:
   - id: a2-text-14-q1
-    prompt: ¿Qué hizo Antonio cuando vio la tortuga?
-    answer: Avisó por teléfono.
+    prompt: ¿Por qué tienen algunos árboles el tronco naranja?
+    answer: Porque les han quitado el corcho hace poco.
     distractors:
-      - Encendió una luz.
-      - La llevó hasta el agua.
-    evidence: apagó su linterna y llamó a Emergencias
-    explanation: 他打電話通報。他是把手電筒關掉，不是打開；他根本沒有靠近海龜，更沒有把牠帶回海裡。
+      - Porque tienen una enfermedad por el calor.
+      - Porque los han pintado antes de cortarlos.
+    evidence: están sanos y acaban de dar su corcho
+    explanation: 這些樹剛採收過軟木，才露出橘色的樹幹。生病和即將被砍都是遊客的誤會；漆上去的只有數字。
   - id: a2-text-14-q2
-    prompt: Según el biólogo, ¿por qué llegan ahora más tortugas a esta costa?
-    answer: Por la temperatura del agua.
+    prompt: ¿Para qué sirve el número del tronco?
+    answer: Para recordar cuándo sacaron el corcho.
     distractors:
-      - Por el silencio de las playas.
-      - Por la ayuda de los vecinos.
-    evidence: probablemente porque el mar está más caliente
-    explanation: 他認為可能的原因是海水變暖。他提到噪音會嚇跑海龜，但沒說海灘變安靜了；居民是在產卵之後才來幫忙的。
+      - Para saber cuántos años tiene el árbol.
+      - Para contar los árboles que hay en el bosque.
+    evidence: pinta en el tronco el último número del año, y así sabe cuándo tiene que volver
+    explanation: 數字代表採收的年份，用來推算九年後何時再來。它和樹齡無關，也不是樹的編號。
   - id: a2-text-14-q3
-    prompt: ¿Por qué ya no fuma Antonio?
-    answer: Porque quiere vivir para ver volver a las tortugas.
+    prompt: ¿Qué piensa Antonio de los árboles que plantó?
+    answer: Que van a ser útiles para otras personas.
     distractors:
-      - Porque el humo es malo para los huevos del nido.
-      - Porque ahora está prohibido hacerlo en esa playa.
-    evidence: tardan unos veinticinco años en hacerse adultas
-    explanation: 小海龜大約二十五年後才會回來，七十歲的他想活到那一天，所以戒了菸。文中沒有提到煙對蛋的影響，也沒說海灘禁菸。
+      - Que van a darle dinero en nueve años.
+      - Que van a ser peores que los de su abuelo.
+    evidence: «No son para mí», dice.
+    explanation: 他已經六十歲，新種的樹要四十多年才有好軟木，所以是留給後人的。九年是兩次採收的間隔；他也沒有拿這些樹和爺爺的比較。

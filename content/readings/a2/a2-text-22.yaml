@@ -2,77 +2,83 @@ id: a2-text-22
 level: A2
 type: other
 topic: relationships
-titleEs: Me he enamorado esperando el camión de la basura
-titleZh: 我在等垃圾車時戀愛了
+titleEs: No sé cómo se llama mi mejor amiga
+titleZh: 我不知道最要好的朋友叫什麼名字
 paragraphs:
-  - - es: Foro de españoles en Taipéi
-      zh: 台北西班牙人論壇
-  - - es: Hola, soy Lorena y necesito vuestra opinión.
-      zh: 大家好，我是蘿蕾娜，想聽聽你們的意見。
-    - es: Como sabéis, aquí los vecinos bajamos a la calle a la misma hora para esperar el camión de la basura.
-      zh: 大家都知道，在這裡，鄰居們會在同一個時間下樓等垃圾車。
-    - es: Así conocí en marzo a un chico del edificio de enfrente.
-      zh: 三月時，我就這樣認識了住在對面大樓的一個男生。
-    - es: Me vio con todo mezclado en una bolsa y me enseñó a separarlo.
-      zh: 他看到我把所有東西混在一個袋子裡，就教我怎麼分類。
-    - es: Desde entonces hablamos cinco minutos cada vez que nos vemos, y me gusta muchísimo.
-      zh: 從那以後，我們每次見面都會聊個五分鐘，我非常喜歡他。
-  - - es: El problema es que vivo sola y casi no tengo nada que tirar.
-      zh: 問題是我一個人住，幾乎沒什麼東西可以丟。
-    - es: Para verlo más, he empezado a bajar las bolsas de la señora del tercero, que piensa que soy un ángel.
-      zh: 為了多見他幾次，我開始幫三樓的太太把垃圾拿下去，她還以為我是天使。
-    - es: Él siempre me pregunta si ya he cenado, pero luego no me invita a nada.
-      zh: 他每次都問我吃過晚餐了沒，可是問完又不約我。
-    - es: ¿Le intereso o solo es educado?
-      zh: 他是對我有意思，還是只是有禮貌？
-    - es: "Por cierto, él también es un poco raro: ayer llovía mucho y bajó para tirar una sola botella."
-      zh: 對了，他也有點怪：昨天雨下那麼大，他還下樓，就為了丟一個瓶子。
-  - - es: Respuesta de César
-      zh: 塞薩爾的回覆
-    - es: Estoy casado con una taiwanesa y tengo dos noticias para ti.
-      zh: 我太太是台灣人，我有兩個消息要告訴你。
-    - es: La mala es que aquí preguntar si has comido es solo una forma de saludar; a mí me lo pregunta hasta el portero.
-      zh: 壞消息是，在這裡問「吃飽了沒」只是打招呼，連大樓管理員都這樣問我。
-    - es: La buena es que nadie se moja por una botella.
-      zh: 好消息是，沒有人會為了一個瓶子去淋雨。
-    - es: Invítalo tú a cenar, porque a ese pobre chico ya no le queda basura en casa.
-      zh: 你就主動約他吃晚餐吧，因為那個可憐的男生家裡已經沒有垃圾可丟了。
-explanation: 住在台北的蘿蕾娜上論壇請教感情問題，塞薩爾用在地經驗替她解讀。在西班牙，垃圾通常是自己拿到街上的大型垃圾箱去丟，所以鄰居一起等垃圾車，對西班牙人來說很新鮮。注意她用 por cierto 順口補上的那件小事，那才是關鍵線索。
+  - - es: "Mensaje de Lorena:"
+      zh: 蘿蕾娜的留言：
+    - es: Necesito un consejo y me da mucha vergüenza.
+      zh: 我需要建議，這件事說來實在很丟臉。
+    - es: Hace dos años conocí a otra madre en la puerta del colegio.
+      zh: 兩年前，我在小學門口認識了另一位媽媽。
+    - es: Se presentó, pero había mucho ruido y no entendí su nombre.
+      zh: 她做了自我介紹，可是當時很吵，我沒聽清楚她的名字。
+    - es: Pensé que no era importante.
+      zh: 我心想那不重要。
+  - - es: El problema es que ahora nos llevamos muy bien.
+      zh: 問題是，現在我們非常合得來。
+    - es: Desayunamos juntas todos los viernes, conozco todos sus secretos y, cuando estuve enferma, cuidó de mis hijos.
+      zh: 我們每個星期五一起吃早餐，她的祕密我全都知道，我生病的時候，她還幫我照顧孩子。
+    - es: Pero en mi móvil todavía es «Mamá de Hugo».
+      zh: 可是在我的手機裡，她到現在還是「雨果媽媽」。
+    - es: Su marido la llama «cariño» y los otros padres tampoco saben nada.
+      zh: 她先生叫她「親愛的」，其他家長也都不知道。
+    - es: El sábado cumple cuarenta años y quiero regalarle una pulsera con su nombre.
+      zh: 星期六她滿四十歲，我想送她一條刻著她名字的手鍊。
+    - es: ¿Qué hago?
+      zh: 我該怎麼辦？
+  - - es: "Respuesta de César:"
+      zh: 塞薩爾的回覆：
+    - es: A mí me pasó con un compañero del gimnasio.
+      zh: 我跟健身房的一個朋友也發生過這種事。
+    - es: Dile que sales horrible en la foto del carné de identidad y enséñaselo.
+      zh: 你就說自己身分證上的照片醜死了，然後拿給她看。
+    - es: Seguro que ella saca el suyo para comparar.
+      zh: 她一定會拿出自己的來比。
+  - - es: "Nuevo mensaje de Lorena:"
+      zh: 蘿蕾娜的新留言：
+    - es: ¡Ha funcionado, César!
+      zh: 成功了，塞薩爾！
+    - es: Se llama Begoña.
+      zh: 她叫貝歌妮亞。
+    - es: "Por cierto, ella también ha mirado mi carné mucho rato y luego ha dicho en voz baja: «Ah, Lorena»."
+      zh: 對了，她也盯著我的身分證看了好久，然後小聲地說：「啊，蘿蕾娜。」
+explanation: 蘿蕾娜和一位家長當了兩年的好朋友，卻一直不知道對方的名字，只好上論壇求助。和台灣一樣，西班牙的家長之間也常用「某某媽媽」「某某爸爸」互相稱呼。這個討論串分成提問、回覆和後續回報三部分；最後一句沒有明說的事，要自己推論出來。
 learningPoints:
-  - "**me gusta** 的對象是身邊的某個人時，通常帶有戀愛的意思；單純覺得對方人不錯，說 me cae bien。"
-  - "**educado** 是「有禮貌的」，不是「學歷高的」。"
-  - "「倒垃圾」說 **tirar la basura**，住公寓的人也常說 **bajar la basura**。"
-  - "**por cierto** 是「對了、順帶一提」，不是「當然」。"
-  - "**estar casado con** 是「和……是夫妻」，介系詞用 con。"
+  - "**me da vergüenza** 是「我覺得不好意思、很丟臉」。"
+  - "**presentarse** 是「自我介紹」；**llevarse bien** 是「相處融洽」。"
+  - "**cariño** 是伴侶或家人之間的暱稱，相當於「親愛的」。"
+  - "**salir** 可以指在照片上的樣子：sales horrible en la foto。"
+  - "**por cierto** 是「對了、順帶一提」。"
 grammarNotes:
-  - grammarId: gustar-type-verbs
-    note: 「¿**Le intereso** o solo es educado?」：引起興趣的一方是主詞，所以 intereso 用第一人稱，意思是「他對我有興趣嗎」。
-  - grammarId: por-vs-para-basic
-    note: 「dos noticias **para** ti」的 para 指接收的對象；「nadie se moja **por** una botella」的 por 指原因。
-  - grammarId: periphrases-empezar-acabar-volver
-    note: 「**he empezado a bajar** las bolsas」：empezar a 加原形動詞，表示開始做以前沒做的事。
+  - grammarId: saber-conocer-poder
+    note: 「**conocí** a otra madre」是認識某個人；「los otros padres tampoco **saben** nada」是知道某件事。
+  - grammarId: combined-object-pronouns
+    note: 「enséña**selo**」：le（給她）遇到 lo（身分證）要改成 se，兩個代名詞都接在肯定命令式後面。
+  - grammarId: possessives-stressed
+    note: 「ella saca **el suyo**」：el suyo 等於 su carné，可以避免重複名詞。
 questions:
   - id: a2-text-22-q1
-    prompt: ¿Cómo conoció Lorena al chico?
-    answer: Él le explicó cómo reciclar.
+    prompt: ¿Por qué no sabía Lorena el nombre de su amiga?
+    answer: Porque no lo oyó bien el primer día.
     distractors:
-      - Una vecina se lo presentó.
-      - Él se mudó a su edificio.
-    evidence: Me vio con todo mezclado en una bolsa y me enseñó a separarlo.
-    explanation: 他教她做垃圾分類，兩人因此認識。三樓的太太沒有介紹他們認識；他住在對面，不是同一棟樓。
+      - Porque su amiga nunca se lo dijo.
+      - Porque lo borró del móvil por error.
+    evidence: había mucho ruido y no entendí su nombre
+    explanation: 初次見面時太吵，她沒聽清楚。對方其實做過自我介紹；手機裡從一開始存的就是「雨果媽媽」，並不是誤刪。
   - id: a2-text-22-q2
-    prompt: ¿Por qué ayuda Lorena a la señora del tercero?
-    answer: Porque necesita una excusa para salir.
+    prompt: ¿Cuál es la idea de César?
+    answer: Leer el nombre en un documento.
     distractors:
-      - Porque la señora no puede andar bien.
-      - Porque el chico se lo ha pedido.
-    evidence: Para verlo más, he empezado a bajar las bolsas de la señora del tercero
-    explanation: 她自己垃圾太少，需要下樓見他的藉口。文中沒說那位太太行動不便，這也不是那個男生拜託的。
+      - Preguntar el nombre en el gimnasio.
+      - Hacerse una foto con la amiga.
+    evidence: Seguro que ella saca el suyo para comparar.
+    explanation: 他建議用比照片當藉口，讓對方拿出身分證，就能看到名字。健身房是他自己的經驗；他也沒有要兩人合照。
   - id: a2-text-22-q3
-    prompt: ¿Por qué cree César que al chico le gusta Lorena?
-    answer: Porque salió con mal tiempo y casi sin basura.
+    prompt: ¿Qué entendemos en el último mensaje?
+    answer: Que Begoña tenía el mismo problema.
     distractors:
-      - Porque siempre quiere saber si ella ha comido.
-      - Porque le ha preguntado por ella al portero.
-    evidence: La buena es que nadie se moja por una botella.
-    explanation: 冒雨下樓只丟一個瓶子，顯然是為了見她。塞薩爾說「吃飽了沒」只是問候語；管理員是他拿自己當例子時提到的。
+      - Que Begoña se ha enfadado con Lorena.
+      - Que Begoña ya ha visto su regalo.
+    evidence: ella también ha mirado mi carné mucho rato
+    explanation: 貝歌妮亞看了證件才說「啊，蘿蕾娜」，可見她也一直不知道朋友的名字。她沒有生氣；最後一則留言也沒有提到禮物。

@@ -2,66 +2,72 @@ id: a2-text-29
 level: A2
 type: article
 topic: leisure
-titleEs: La carrera que gana el último
-titleZh: 最後一名才是贏家的比賽
+titleEs: Una obra con público todas las mañanas
+titleZh: 每天早上都有觀眾的工地
 paragraphs:
-  - - es: El domingo pasado, ochenta ciclistas participaron en la carrera más corta de Segovia.
-      zh: 上星期天，八十名自行車騎士參加了塞哥維亞距離最短的一場比賽。
-    - es: "Solo tiene veinte metros y una regla muy especial: gana el último."
-      zh: 賽程只有二十公尺，還有一條非常特別的規則：最後抵達的人獲勝。
-    - es: Parece fácil, pero no se puede ir hacia atrás, y si pones un pie en el suelo, pierdes.
-      zh: 看起來容易，但是不能後退，而且只要一隻腳著地就輸了。
-  - - es: La idea fue de Miriam Sanz, que arregla bicicletas en un taller cerca del acueducto.
-      zh: 這是蜜莉安．桑斯的點子，她在水道橋附近的一間車行修理腳踏車。
-    - es: «Antes salía en bici con mis amigos todos los domingos, pero ellos solo miraban el reloj y nadie hablaba», cuenta.
-      zh: 她說：「以前我每個星期天都和朋友去騎車，可是他們只顧著看錶，誰都不說話。」
-    - es: Por eso, hace tres años organizó una carrera para gente sin prisa.
-      zh: 於是，三年前她為不趕時間的人辦了一場比賽。
-  - - es: Esta vez había varios deportistas jóvenes con bicicletas muy caras, pero ganó Lola Herrero, de sesenta y siete años.
-      zh: 這一次有好幾位年輕運動員騎著昂貴的車來參賽，獲勝的卻是六十七歲的蘿拉．艾雷羅。
-    - es: Tardó casi seis minutos en llegar a la meta.
-      zh: 她花了將近六分鐘才抵達終點。
-    - es: ¿Su secreto?
-      zh: 她的祕訣是什麼？
-    - es: "«Todas las tardes salgo con mi marido: yo voy en bici y él va a mi lado, andando y saludando a todo el mundo»."
-      zh: 「我每天下午都和先生出門：我騎車，他走在我旁邊，一路上見人就打招呼。」
-  - - es: Lola recibió un queso y una tortuga de madera.
-      zh: 蘿拉得到了一塊乳酪和一隻木雕烏龜。
-    - es: Después hubo una comida para todos en el parque, que empezó, naturalmente, con una hora de retraso.
-      zh: 賽後大家在公園聚餐，而開飯時間，想當然耳，晚了一個小時。
-explanation: 這是一篇輕鬆的地方新聞，報導一場「比誰騎得慢」的腳踏車賽。文章先交代規則，再回頭說明由來，最後介紹冠軍。冠軍沒有直接說自己怎麼練習，要從她描述的日常生活去推想。
+  - - es: El espectáculo con más éxito de Segovia es gratis, empieza a las ocho de la mañana y hace mucho ruido.
+      zh: 塞哥維亞最受歡迎的表演不收門票，早上八點開演，而且非常吵。
+    - es: Son las obras de un nuevo aparcamiento.
+      zh: 那是一座新停車場的工地。
+    - es: Cada día, unos veinte jubilados van a verlas con las manos en la espalda.
+      zh: 每天都有二十來位退休人士背著手前去觀看。
+  - - es: Al principio había una valla muy alta y tenían que mirar por la entrada de los camiones.
+      zh: 起初工地圍著很高的圍籬，他們只能從卡車的出入口往裡看。
+    - es: Era peligroso, y por eso Miriam Sanz, la ingeniera, mandó abrir seis ventanas en la valla.
+      zh: 那樣很危險，所以工程師蜜莉安．桑斯請人在圍籬上開了六扇窗。
+    - es: Luego puso dos bancos y una pizarra con el programa de la semana.
+      zh: 後來她又擺了兩張長椅，還有一塊寫著本週節目的黑板。
+    - es: El día de la grúa grande, algunos llegaron una hora antes para coger sitio.
+      zh: 大吊車進場那天，有些人提早一個小時來占位子。
+  - - es: Eusebio, de setenta y ocho años, no ha faltado nunca.
+      zh: 七十八歲的歐塞比歐從來沒有缺席過。
+    - es: «Mis hijos me apuntaron a clases de baile, pero me aburría», cuenta.
+      zh: 「孩子們幫我報名了舞蹈課，可是我覺得很無聊。」他說。
+    - es: «Aquí estoy al aire libre, he hecho amigos y cada día pasa algo nuevo».
+      zh: 「在這裡可以待在戶外，我交到了朋友，而且每天都有新鮮事。」
+    - es: También le encanta explicar a los trabajadores qué están haciendo mal.
+      zh: 他也很愛告訴工人哪裡做得不對。
+    - es: Antes de jubilarse era peluquero.
+      zh: 他退休以前是理髮師。
+  - - es: "Esta semana Miriam ha tenido que darles una mala noticia: todo va muy bien y van a terminar dos meses antes."
+      zh: 這個星期，蜜莉安不得不告訴他們一個壞消息：工程非常順利，會提早兩個月完工。
+    - es: Eusebio ya está mirando los horarios del autobús, porque en un pueblo cercano van a construir un puente.
+      zh: 歐塞比歐已經在查公車時刻表了，因為附近有個村子要蓋一座橋。
+explanation: 這篇地方趣聞把工地寫成一場表演。在西班牙，「退休的老先生背著手看工地，順便指點兩句」是人人都懂的玩笑。標題是雙關語：obra 既是「工程」，也是「戲劇作品」。文中的 espectáculo、programa 和 mala noticia，都要從這群觀眾的角度來理解。
 learningPoints:
-  - "**carrera** 在這裡是「競速比賽」，終點叫 **meta**；**ganar** 是贏，**perder** 是輸。"
-  - "**bici** 是 bicicleta 的口語簡稱，「騎腳踏車」說 **ir en bici**。"
-  - "**tardar** 加上時間，再接 **en** 和原形動詞，表示「花多久才做到」：tardó seis minutos en llegar。"
-  - "**sin prisa** 是「不趕時間」；**con una hora de retraso** 是「晚了一小時」。"
+  - "**las obras** 是「工程、工地」；una obra de teatro 則是「一齣戲」。"
+  - "**jubilarse** 是「退休」，**jubilado** 是「退休的人」。"
+  - "**apuntar a alguien a** 是「幫某人報名」；自己報名說 apuntarse。"
+  - "**coger sitio** 是「占位子」；**al aire libre** 是「在戶外」。"
 grammarNotes:
-  - grammarId: preterite-regular
-    note: 「El domingo pasado, ochenta ciclistas **participaron**」、「Lola **recibió** un queso」：報導已經結束的事件用簡單過去式。
   - grammarId: imperfect-description-habit
-    note: 「Antes **salía** en bici con mis amigos todos los domingos」：antes 和 todos los domingos 點出這是過去的習慣，所以用未完成過去式。
+    note: 「Al principio **había** una valla muy alta y **tenían** que mirar por la entrada」：用未完成過去式描述當時的狀況。
+  - grammarId: gustar-type-verbs
+    note: 「**le encanta** explicar」：encantar 的用法和 gustar 一樣，後面接原形動詞時用單數。
+  - grammarId: estar-gerund
+    note: 「qué **están haciendo** mal」「ya **está mirando** los horarios」：estar 加現在分詞，表示正在進行的事。
 questions:
   - id: a2-text-29-q1
-    prompt: ¿Qué hay que hacer para ganar esta carrera?
-    answer: Ir muy despacio sin bajar los pies.
+    prompt: ¿Por qué hay ventanas en la valla?
+    answer: Para evitar accidentes.
     distractors:
-      - Hacer veinte metros hacia atrás.
-      - Llegar a la meta antes que los demás.
-    evidence: gana el último
-    explanation: 最後抵達的人獲勝，而且腳不能著地，所以要騎得越慢越好。規則禁止後退；比別人早到終點反而會輸。
+      - Para trabajar con más luz.
+      - Para vender entradas.
+    evidence: Era peligroso, y por eso Miriam Sanz, la ingeniera, mandó abrir seis ventanas
+    explanation: 大家原本站在卡車出入口看，太危險了，工程師才請人開窗。這和採光無關；觀看是免費的，文中的 entrada 指出入口，不是門票。
   - id: a2-text-29-q2
-    prompt: ¿Por qué organizó Miriam la carrera?
-    answer: Porque sus amigos solo querían ir rápido.
+    prompt: ¿Qué dice el texto de Eusebio?
+    answer: Da consejos sobre un trabajo que no era el suyo.
     distractors:
-      - Porque su taller necesitaba más clientes.
-      - Porque sus amigos siempre llegaban tarde.
-    evidence: ellos solo miraban el reloj y nadie hablaba
-    explanation: 朋友騎車時只顧看錶、不聊天，表示他們只在乎速度，她才為「不趕時間的人」辦比賽。文中沒提到車行缺客人，也沒說朋友愛遲到。
+      - Trabajó muchos años construyendo casas y puentes.
+      - Va a las obras los días que no tiene baile.
+    evidence: También le encanta explicar a los trabajadores qué están haciendo mal.
+    explanation: 他喜歡指點工人，但他從前是理髮師，不是做工程的。舞蹈課他覺得無聊，工地則是天天報到，從未缺席。
   - id: a2-text-29-q3
-    prompt: Según Lola, ¿por qué ganó?
-    answer: Porque cada día acompaña a alguien que va a pie.
+    prompt: ¿Por qué es mala la noticia para los jubilados?
+    answer: Porque su diversión va a durar menos.
     distractors:
-      - Porque tiene una bicicleta mejor que las otras.
-      - Porque su marido es ciclista y le da buenos consejos.
-    evidence: yo voy en bici y él va a mi lado, andando y saludando a todo el mundo
-    explanation: 她每天騎車陪著邊走邊打招呼的先生，等於天天練習慢騎。騎昂貴腳踏車的是年輕運動員；她先生是用走的，文中沒說他是車手。
+      - Porque el aparcamiento va a abrir tarde.
+      - Porque el autobús cambia de horario.
+    evidence: van a terminar dos meses antes
+    explanation: 工程提早兩個月結束，他們就少了兩個月的消遣。停車場是提早完工，不是延後；查公車時刻是為了去看下一個工地。

@@ -2,70 +2,72 @@ id: a2-text-32
 level: A2
 type: notice
 topic: services
-titleEs: La tintorería está llena de romanos
-titleZh: 洗衣店被羅馬人占領了
+titleEs: Esa música de los miércoles soy yo
+titleZh: 每週三的那段音樂就是我
 paragraphs:
-  - - es: "Tintorería Las Dos Hermanas: aviso a nuestros clientes"
-      zh: 「兩姊妹」洗衣店：敬告顧客
-  - - es: Como todos los años, después de la fiesta romana de Mérida ustedes nos trajeron sus trajes llenos de polvo y de manchas de vino.
-      zh: 和往年一樣，梅里達的羅馬節結束後，各位把沾滿灰塵和酒漬的服裝送來本店。
-    - es: Están limpios y planchados desde junio, pero ya estamos en octubre y todavía tenemos aquí cuarenta y tres.
-      zh: 這些衣服六月就洗好、燙好了，可是現在已經十月，還有四十三套留在店裡。
-    - es: Ahora empiezan a llegar los abrigos y las mantas, y no tenemos sitio para todo el Imperio romano.
-      zh: 如今大衣和毛毯陸續送來，我們實在容不下整個羅馬帝國。
-  - - es: Por favor, recojan su ropa antes del treinta y uno de este mes.
-      zh: 請在本月三十一日以前領回您的衣物。
-    - es: Abrimos de lunes a viernes, de nueve a dos y de cinco a ocho.
-      zh: 本店營業時間為星期一至星期五，九點到兩點、五點到八點。
-    - es: Traigan el resguardo amarillo que les dimos.
-      zh: 請攜帶本店開給您的黃色取件單。
-    - es: Si lo han perdido, enséñennos una foto de la fiesta con el traje puesto.
-      zh: 如果遺失了，請出示一張您在節慶中穿著那套服裝的照片。
-    - es: Decir «el mío es blanco y largo» no ayuda, porque todos son blancos y largos.
-      zh: 光說「我的是白色、長長的那件」沒有用，因為每一件都又白又長。
-  - - es: Si no pueden venir, llámennos y se lo llevamos a casa por tres euros.
-      zh: 如果不克前來，請來電，我們可以送到府上，運費三歐元。
-    - es: En noviembre vamos a regalar los trajes sin dueño al grupo de teatro del instituto.
-      zh: 到了十一月，無人認領的服裝將送給中學的話劇社。
-  - - es: "Y un mensaje para el señor que vino vestido de Julio César: sus gafas también están aquí."
-      zh: 另外，提醒那位打扮成凱撒上門的先生：您的眼鏡也在我們這裡。
-    - es: Ángela y Natalia
-      zh: 安荷拉與娜塔莉亞
-explanation: 這是洗衣店催顧客取件的公告，重點是期限、要帶的憑證和逾期的處理方式。梅里達（Mérida）是古羅馬人建立的城市，保有劇場、橋梁等遺跡，居民每年都會穿上羅馬服裝參加重現歷史的節慶。公告以 ustedes 稱呼顧客，語氣客氣又帶點幽默。
+  - - es: Aviso a los vecinos del barrio nuevo
+      zh: 給新社區居民的啟事
+  - - es: Desde hace un mes paso por sus calles todos los miércoles con mi bicicleta y toco una pequeña flauta.
+      zh: 這一個月來，我每個星期三都騎著腳踏車經過各位住的街道，一邊吹著一支小笛子。
+    - es: En los barrios antiguos, la gente la oye y baja con sus cuchillos.
+      zh: 在老社區，大家一聽到笛聲就會拿著刀下樓。
+    - es: Aquí, hasta ahora, me han aplaudido dos veces y una señora me ha tirado un euro desde el balcón.
+      zh: 在這裡，到目前為止我得到了兩次掌聲，還有一位太太從陽台丟了一歐元給我。
+    - es: Muchas gracias, pero no soy músico.
+      zh: 非常感謝，不過我不是音樂家。
+  - - es: Como mi padre y mi abuelo, me dedico a afilar las cosas que ya no cortan.
+      zh: 我和父親、祖父一樣，專門把已經切不動的東西磨利。
+    - es: Si su cuchillo no puede con un tomate, no hace falta comprar otro.
+      zh: 如果您的刀連番茄都對付不了，不必再買一把。
+    - es: Bájemelo y en cinco minutos se lo devuelvo como nuevo.
+      zh: 拿下來給我，五分鐘後還給您，就跟新的一樣。
+    - es: Cobro tres euros por un cuchillo y cuatro por unas tijeras, y siempre digo el precio antes de empezar.
+      zh: 刀子一把三歐元，剪刀一把四歐元，而且我一定先說好價錢才動手。
+  - - es: ¿No está en casa por las mañanas?
+      zh: 您早上不在家嗎？
+    - es: Deje sus cosas el martes en la carnicería de Natalia, con su nombre, y recójalas allí el jueves.
+      zh: 請在星期二把東西寫上名字，寄放在娜塔莉亞的肉舖，星期四再到那裡領回。
+    - es: Eso sí, llévelas en una caja, porque a nadie le gusta encontrarse en el ascensor a un vecino con tres cuchillos en la mano.
+      zh: 不過請務必用盒子裝好，因為沒有人想在電梯裡遇到手拿三把刀的鄰居。
+  - - es: A la señora del balcón le debo un euro.
+      zh: 陽台上的那位太太，我還欠您一歐元。
+    - es: Camilo, el de la flauta
+      zh: 吹笛子的卡米洛
+explanation: 新社區的居民把磨刀師傅當成了街頭藝人，他只好貼出啟事自我介紹。西班牙的磨刀師傅傳統上沿街吹著小排笛招攬生意，就像台灣從前「修理紗窗」的廣播，老一輩一聽就知道是誰來了。讀服務類的啟事時，要找出服務內容、價格，以及時間無法配合時的替代辦法。
 learningPoints:
-  - "**tintorería** 是提供乾洗、整燙的洗衣店；**mancha** 是「汙漬」，**planchar** 是「燙衣服」。"
-  - "**recoger** 是「領回」送洗或送修的東西，取件的憑證叫 **resguardo**。"
-  - "**tener sitio** 是「有空間、放得下」。"
-  - "**vestido de** 加上人物或身分，表示「打扮成……」。"
+  - "**dedicarse a** 用來說明職業；**afilar** 是把刀剪「磨利」。"
+  - "**cobrar** 是「收費」，和 pagar（付錢）相對：cobro tres euros por un cuchillo。"
+  - "**tijeras**（剪刀）通常用複數，**unas tijeras** 就是一把剪刀。"
+  - "**como nuevo** 是「跟新的一樣」；**eso sí** 用來補充一個條件或提醒。"
 grammarNotes:
+  - grammarId: combined-object-pronouns
+    note: 「Báje**melo**」「**se lo** devuelvo」：間接受詞在前、直接受詞在後；le 遇到 lo 要改成 se。
   - grammarId: imperative-usted-ustedes
-    note: 「**recojan** su ropa」、「**Traigan** el resguardo amarillo」：公告用 ustedes 的命令式；recoger 的 `g` 要改成 `j` 才能維持原來的發音。
-  - grammarId: ya-todavia
-    note: 「**ya** estamos en octubre y **todavía** tenemos aquí cuarenta y tres」：ya 表示「已經」，todavía 表示情況「仍然」沒變。
-  - grammarId: motion-verb-deixis
-    note: 「Si no pueden **venir**, llámennos y se lo **llevamos** a casa」：以店家的位置為準，往店裡來用 venir、traer，從店裡出去用 ir、llevar。
+    note: 「**Deje** sus cosas」「**recójalas** allí」：usted 的肯定命令式，代名詞直接接在動詞後面。
+  - grammarId: present-perfect
+    note: 「hasta ahora, me **han aplaudido** dos veces」：說到目前為止發生過幾次，用現在完成式。
 questions:
   - id: a2-text-32-q1
-    prompt: ¿Qué problema tiene la tintorería?
-    answer: Le falta espacio para la ropa de invierno.
+    prompt: ¿Por qué escribe Camilo este aviso?
+    answer: Porque los vecinos no saben a qué se dedica.
     distractors:
-      - No consigue quitar unas manchas de vino.
-      - Ha perdido los trajes de algunos clientes.
-    evidence: Ahora empiezan a llegar los abrigos y las mantas, y no tenemos sitio
-    explanation: 羅馬服裝沒人領，大衣和毛毯又陸續送來，店裡放不下了。那些服裝早就洗乾淨了，而且都還在店裡，並沒有遺失。
+      - Porque los vecinos se han quejado del ruido.
+      - Porque va a cambiar su día de trabajo.
+    evidence: Muchas gracias, pero no soy músico.
+    explanation: 居民又鼓掌又丟錢，把他當成了街頭藝人，所以他要說明自己的職業。沒有人抱怨他太吵；他也仍然是星期三來。
   - id: a2-text-32-q2
-    prompt: ¿Qué tiene que hacer un cliente que no encuentra su resguardo?
-    answer: Llevar una foto suya vestido de romano.
+    prompt: ¿Cuánto paga un cliente por un cuchillo y unas tijeras?
+    answer: Siete euros.
     distractors:
-      - Explicar de qué color y talla es su traje.
-      - Pagar tres euros más por el servicio.
-    evidence: Si lo han perdido, enséñennos una foto de la fiesta con el traje puesto.
-    explanation: 遺失取件單的人要出示穿著那套服裝的照片。描述外觀沒有用，因為每件都差不多；三歐元是送到家的費用。
+      - Cinco euros.
+      - Cuatro euros.
+    evidence: Cobro tres euros por un cuchillo y cuatro por unas tijeras
+    explanation: 刀子三歐元加剪刀四歐元，一共七歐元。四歐元只是剪刀的價錢；「五」是磨一把刀需要的分鐘數。
   - id: a2-text-32-q3
-    prompt: ¿Qué va a pasar con los trajes si nadie los recoge?
-    answer: Se los van a dar a unos estudiantes.
+    prompt: ¿Qué pueden hacer las personas que trabajan por la mañana?
+    answer: Llevar los cuchillos a una tienda el día anterior.
     distractors:
-      - Se los van a vender a un teatro.
-      - Los van a guardar hasta el verano.
-    evidence: vamos a regalar los trajes sin dueño al grupo de teatro del instituto
-    explanation: 沒人領的服裝會送給中學話劇社，也就是給學生。regalar 是「贈送」而不是賣；店家十一月就會處理，不會留到夏天。
+      - Dejar los cuchillos en una caja junto al ascensor.
+      - Esperar a Camilo en casa el jueves por la tarde.
+    evidence: Deje sus cosas el martes en la carnicería de Natalia
+    explanation: 他星期三來，不在家的人可以在星期二先把刀送到肉舖。盒子是為了在路上不嚇到人，不是要放在電梯旁；星期四是到肉舖取件的日子。

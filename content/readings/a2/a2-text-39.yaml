@@ -2,80 +2,78 @@ id: a2-text-39
 level: A2
 type: email
 topic: society
-titleEs: Presidente por un día
-titleZh: 當一天的主席
+titleEs: Feliz Año Nuevo en pleno agosto
+titleZh: 八月盛夏的新年快樂
 paragraphs:
   - - es: "Hola, Gerardo:"
-      zh: 赫拉多，你好：
-  - - es: "Perdona, el domingo no pude ir a tu paella, pero tengo una buena excusa: fui presidente."
-      zh: 抱歉，星期天沒能去吃你的海鮮燉飯，不過我有個好理由：我去當主席了。
-    - es: Bueno, presidente de una mesa electoral en un colegio de Cádiz.
-      zh: 好啦，是在加的斯一所小學裡當投票所的主席。
-    - es: Como llevas poco tiempo en España, te lo explico.
-      zh: 你來西班牙還不久，我解釋給你聽。
-    - es: Cuando hay elecciones, el ayuntamiento elige por sorteo a tres vecinos para cada mesa.
-      zh: 每逢選舉，市政府會用抽籤的方式，為每個投票桌選出三位居民。
-    - es: Si te toca, tienes que ir, porque es obligatorio.
-      zh: 抽到你就得去，因為這是義務。
-  - - es: Llegué a las ocho de la mañana, de muy mal humor.
-      zh: 我早上八點到的時候，心情差得很。
-    - es: Mis compañeras eran una estudiante y una pescadera que viven en mi calle, pero yo no las conocía.
-      zh: 和我同組的是一位學生和一位魚販，她們跟我住在同一條街，我卻不認識她們。
-    - es: A mediodía ya éramos amigos.
-      zh: 到了中午，我們已經成了朋友。
-  - - es: Por la tarde vino una señora de noventa y seis años, muy elegante.
-      zh: 下午來了一位九十六歲的老太太，打扮得非常高雅。
-    - es: Nos contó que de joven no podía votar y que por eso ahora siempre se pone su mejor vestido.
-      zh: 她告訴我們，她年輕時沒辦法投票，所以現在每次都穿上最好的洋裝來。
-    - es: Después de escucharla, no volví a mirar el reloj.
-      zh: 聽完她的話，我就沒有再看過錶。
-  - - es: A las ocho cerramos y empezamos a contar los votos.
-      zh: 晚上八點投票結束，我們開始計票。
-    - es: Tuvimos que hacerlo tres veces porque faltaba uno, y al final apareció debajo de mi codo.
-      zh: 因為少了一張，我們只好數了三遍，最後發現它就壓在我的手肘底下。
-    - es: Volví a casa a medianoche, cansado pero contento.
-      zh: 我半夜十二點才回到家，很累，但很開心。
-    - es: ¿Queda algo de paella para un expresidente?
-      zh: 還有剩一點燉飯給卸任主席嗎？
+      zh: 嗨，赫拉爾多：
+  - - es: He visto tus tres llamadas y te escribo para decirte que estoy bien.
+      zh: 我看到你打了三通電話，所以寫信告訴你我沒事。
+    - es: El sábado te felicité el Año Nuevo, sí, pero no fue por el calor ni por el vino.
+      zh: 沒錯，星期六我跟你說了新年快樂，但那不是因為熱昏頭，也不是因為喝多了。
+    - es: Estaba en Bérchules, un pueblo de las montañas de Granada que celebra la Nochevieja en agosto.
+      zh: 我當時在貝爾丘萊斯，那是格拉納達山區一個在八月跨年的村子。
+  - - es: La dueña del hostal me contó la historia.
+      zh: 旅館的老闆娘把由來告訴了我。
+    - es: Una Nochevieja de los años noventa se fue la luz y los vecinos se quedaron sin fiesta.
+      zh: 九〇年代有一年跨年夜停電，村民沒能好好慶祝。
+    - es: Entonces se reunieron y decidieron repetirla en verano.
+      zh: 於是大家開會，決定夏天再補辦一次。
+    - es: La idea gustó mucho y ahora es una tradición.
+      zh: 這個點子大受歡迎，現在已經成了傳統。
+    - es: En el pueblo viven menos de mil personas, pero ese fin de semana llegan varios miles, y los bares y las tiendas trabajan más que nunca.
+      zh: 村裡的居民不到一千人，那個週末卻會湧進好幾千人，酒吧和商店的生意比什麼時候都好。
+  - - es: Por la tarde comí turrón en pantalón corto y vi pasar a los Reyes Magos.
+      zh: 下午我穿著短褲吃杜隆糖，還看到東方三王遊行經過。
+    - es: A medianoche tomamos todos juntos las doce uvas en la plaza.
+      zh: 午夜時，大家一起在廣場上吃十二顆葡萄。
+    - es: A mi lado había una señora que tiene a sus hijos en Alemania.
+      zh: 我旁邊有一位太太，她的孩子都在德國。
+    - es: Me dijo que para ella esta es la Nochevieja de verdad, porque ellos solo pueden venir en verano.
+      zh: 她告訴我，對她來說這才是真正的跨年夜，因為孩子們只有夏天才能回來。
+  - - es: ¿Vienes conmigo el año que viene?
+      zh: 明年你要不要跟我一起去？
+    - es: Hay que reservar habitación muy pronto, así que contéstame antes de Nochevieja (la de diciembre).
+      zh: 房間得很早就訂，所以請在跨年夜以前回覆我（我是說十二月的那個）。
   - - es: Un abrazo,
-      zh: 給你一個擁抱
+      zh: 給你一個擁抱，
     - es: Alfonso
       zh: 阿豐索
-explanation: 阿豐索寫信向朋友解釋缺席聚餐的原因：他被抽中到投票所服務。西班牙每個投票桌的三位工作人員都是從選民中抽籤產生，沒有正當理由不能拒絕。presidente 可以指政府首長，也可以指主席，信的開頭和結尾都拿這個字開玩笑。
+explanation: 阿豐索在八月祝朋友新年快樂，把對方嚇了一跳，於是寫信解釋。貝爾丘萊斯（Bérchules）確實因為一次停電，從此在八月初慶祝跨年。西班牙人跨年時會隨著午夜的十二下鐘聲吃十二顆葡萄；杜隆糖和東方三王也都是聖誕假期才有的，出現在盛夏格外有趣。
 learningPoints:
-  - 選舉相關字彙：**elecciones**（選舉，常用複數）、**votar**（投票）、**voto**（選票）、**mesa electoral**（投票桌）。
-  - "**por sorteo** 是「用抽籤的方式」；「抽到你」說 **te toca**。"
-  - "**de mal humor** 是「心情不好」，相反是 **de buen humor**。"
-  - "**de joven** 是「年輕的時候」，同樣的說法還有 de niño（小時候）。"
+  - "**Nochevieja** 是十二月三十一日的「跨年夜」，**Año Nuevo** 是「新年」。"
+  - "**se fue la luz** 是「停電了」，口語中 luz 常指電。"
+  - "**quedarse sin** 是「沒了……」：se quedaron sin fiesta。"
+  - "**más que nunca** 是「比任何時候都更……」。"
 grammarNotes:
-  - grammarId: preterite-irregular
-    note: 「no **pude** ir」、「**fui** presidente」、「**vino** una señora」：分別是 poder、ser 和 venir 的不規則簡單過去式。
-  - grammarId: temporal-antes-despues-infinitive
-    note: 「**Después de escucharla**, no volví a mirar el reloj」：después de 後面接原形動詞，代名詞連寫在動詞後面。
-  - grammarId: periphrases-empezar-acabar-volver
-    note: 「no **volví a mirar** el reloj」是「沒有再看錶」；「Volví a casa」後面接的是地點，意思就只是「回家」。
+  - grammarId: preterite-regular
+    note: 「**se reunieron** y **decidieron** repetirla」「**comí** turrón」：過去某個時間完成的事，用簡單過去式。
+  - grammarId: por-vs-para-basic
+    note: 「te escribo **para** decirte」的 para 表示目的；「no fue **por** el calor」的 por 表示原因。
+  - grammarId: object-pronoun-placement
+    note: 「repetir**la**」「contésta**me**」：代名詞接在原形動詞或肯定命令式後面，寫成一個字。
 questions:
   - id: a2-text-39-q1
-    prompt: ¿Por qué trabajó Alfonso en las elecciones?
-    answer: Porque su nombre salió en un sorteo.
+    prompt: ¿Por qué empezó esta tradición en Bérchules?
+    answer: Por un problema con la electricidad.
     distractors:
-      - Porque es empleado del ayuntamiento.
-      - Porque sus vecinos votaron por él.
-    evidence: el ayuntamiento elige por sorteo a tres vecinos para cada mesa
-    explanation: 投票桌的人員由抽籤決定，抽到就得去。市政府只負責抽籤，文中沒說他在那裡上班；他也不是鄰居投票選出來的。
+      - Por el frío que hace en las montañas.
+      - Por una idea de unos turistas.
+    evidence: se fue la luz y los vecinos se quedaron sin fiesta
+    explanation: 那年跨年夜停電，村民才決定夏天補辦。信裡沒有說是因為天氣冷；主意是村民自己想的，遊客是後來才來的。
   - id: a2-text-39-q2
-    prompt: ¿Por qué iba tan elegante la señora mayor?
-    answer: Porque votar es muy importante para ella.
+    prompt: ¿Por qué prefiere la señora de la plaza la fiesta de agosto?
+    answer: Porque puede pasarla con su familia.
     distractors:
-      - Porque ese día cumplía noventa y seis años.
-      - Porque votaba por primera vez en su vida.
-    evidence: de joven no podía votar y que por eso ahora siempre se pone su mejor vestido
-    explanation: 她年輕時不能投票，所以格外珍惜，每次都盛裝出席。siempre 表示這不是第一次；九十六歲是她的年紀，文中沒說當天是她的生日。
+      - Porque su tienda gana más dinero.
+      - Porque en diciembre vive en Alemania.
+    evidence: ellos solo pueden venir en verano
+    explanation: 她的孩子只有夏天才能回來，八月才是全家團圓的時候。住在德國的是孩子，不是她；信裡也沒有說她開店。
   - id: a2-text-39-q3
-    prompt: ¿Qué problema hubo después de cerrar?
-    answer: No encontraban un voto.
+    prompt: ¿Qué tiene que hacer Gerardo?
+    answer: Decir este año si quiere ir a la fiesta.
     distractors:
-      - Una compañera se fue a casa.
-      - Una vecina llegó tarde a votar.
-    evidence: Tuvimos que hacerlo tres veces porque faltaba uno
-    explanation: faltaba uno 的 uno 指前一句的 voto，少的是一張選票，不是一位同伴。老太太是下午來的，文中沒有人遲到。
+      - Buscar una habitación para diciembre.
+      - Llamar esta semana a la dueña del hostal.
+    evidence: contéstame antes de Nochevieja (la de diciembre)
+    explanation: 阿豐索請他在十二月底以前回覆明年要不要同行。十二月是回覆的期限，不是住宿的時間；信裡也沒有請他聯絡旅館。

@@ -2,72 +2,75 @@ id: a2-text-43
 level: A2
 type: notice
 topic: body
-titleEs: Necesitamos hombros, brazos y espaldas
-titleZh: 我們需要肩膀、手臂和背
+titleEs: ¿Nos regalas treinta centímetros?
+titleZh: 可以送我們三十公分嗎？
 paragraphs:
-  - - es: El grupo de torres humanas Amigos del Puerto, de Tarragona, busca gente nueva
-      zh: 塔拉戈納「港口之友」疊人塔隊招募新成員
-  - - es: ¿Crees que eres demasiado bajo, demasiado delgado o demasiado grande para hacer deporte?
-      zh: 你覺得自己太矮、太瘦，或是塊頭太大，不適合運動嗎？
-    - es: En una torre humana hay un lugar para cada cuerpo.
-      zh: 在人塔裡，每一種身材都有自己的位置。
-  - - es: Si tienes la espalda ancha y las piernas fuertes, tu sitio está abajo, en el centro.
-      zh: 如果你背寬、腿有力，你的位置就在底層的正中央。
-    - es: Si eres alto y tienes los brazos largos, puedes sujetar las piernas de los compañeros del segundo piso.
-      zh: 如果你個子高、手臂長，可以幫忙扶住第二層隊友的腿。
-    - es: Las personas bajas se ponen debajo de los brazos de los más fuertes; nadie las ve, pero sin ellas la torre se cae.
-      zh: 個子矮的人要頂在最壯的隊友的手臂底下；沒有人看得見他們，但少了他們，塔就會倒。
-    - es: Y arriba van los niños, que pesan poco y siempre llevan casco.
-      zh: 最上面則是小朋友，他們體重輕，而且一定會戴安全帽。
-    - es: "La edad tampoco importa: Arturo tiene setenta años y todavía nos ayuda abajo, y su nieto Miguel, de ocho, lo saluda desde lo más alto."
-      zh: 年齡也不是問題：七十歲的阿圖羅還在底層幫忙，而他八歲的孫子米格爾會從塔頂向他揮手。
-  - - es: Ven a probar un viernes a las ocho de la tarde.
-      zh: 找個星期五，晚上八點來試試看吧。
-    - es: Trae una camisa vieja, porque vas a tener los pies de alguien en los hombros.
-      zh: 請帶一件舊襯衫，因為會有別人的腳踩在你的肩膀上。
-    - es: Nosotros te dejamos la faja, una tela muy larga que se pone en la cintura para proteger la espalda.
-      zh: 腰帶由我們借給你，那是一條纏在腰上、用來保護背部的長布。
-    - es: Antes de empezar, quítate las gafas, el reloj y los pendientes.
-      zh: 開始之前，請拿下眼鏡、手錶和耳環。
-  - - es: "Solo hay una mala noticia: si estás abajo, no puedes levantar la cabeza, porque es peligroso para el cuello."
-      zh: 壞消息只有一個：在底層的人不能抬頭，因為這樣頸部容易受傷。
-    - es: Vas a hacer torres preciosas, pero las vas a ver en foto.
-      zh: 你會疊出很漂亮的人塔，只是得看照片才欣賞得到。
-explanation: 這是疊人塔隊的招募啟事，強調高矮胖瘦各有用處。疊人塔是加泰隆尼亞的傳統，在塔拉戈納一帶特別盛行，二〇一〇年列入聯合國教科文組織的非物質文化遺產。閱讀時可以一邊想像人塔的結構，一邊把身材和位置對起來。
+  - - es: "Peluquería Arturo: este sábado cortamos el pelo gratis"
+      zh: 阿圖羅髮廊：本週六免費剪髮
+  - - es: El pelo crece más o menos un centímetro al mes.
+      zh: 頭髮一個月大約長一公分。
+    - es: Si el tuyo te llega a la mitad de la espalda, llevas en la cabeza algo que otra persona necesita.
+      zh: 如果你的頭髮已經長到背的一半，你頭上就有別人正需要的東西。
+    - es: Nosotros lo enviamos a un taller que hace pelucas para personas que han perdido el suyo por una enfermedad.
+      zh: 我們會把頭髮寄到一間工坊，替因病失去頭髮的人製作假髮。
+  - - es: No importa si eres rubio, moreno o pelirrojo, ni si tienes el pelo liso o rizado.
+      zh: 不管你是金髮、黑髮還是紅髮，直髮還是鬈髮，都沒有關係。
+    - es: Las canas también sirven, y recibimos muy pocas.
+      zh: 白頭髮也用得上，而且我們收到的非常少。
+    - es: Muchas señoras de setenta años no quieren parecer más jóvenes; solo quieren verse en el espejo como antes.
+      zh: 許多七十歲的女士並不想顯得更年輕，只想在鏡子裡看到和從前一樣的自己。
+    - es: Eso sí, tenemos que cortar treinta centímetros como mínimo.
+      zh: 不過，我們至少得剪下三十公分。
+    - es: Lávate la cabeza en casa y ven con el pelo completamente seco, porque húmedo se estropea en el sobre.
+      zh: 請先在家洗頭，等頭髮全乾了再來，因為濕的頭髮裝在信封裡會壞掉。
+  - - es: ¿Te da un poco de miedo?
+      zh: 有點害怕嗎？
+    - es: Pregúntale a Miguel, el mecánico de la esquina, que llevaba el pelo por la cintura desde los dieciocho años.
+      zh: 去問問街角的修車師傅米格爾吧，他從十八歲起就留著及腰的長髮。
+    - es: El año pasado se sentó aquí con los ojos cerrados y le temblaban las piernas.
+      zh: 去年他坐在這裡，緊閉雙眼，兩腿直發抖。
+    - es: Ahora dice que pasa frío en el cuello y que no sabía que tenía las orejas tan grandes.
+      zh: 現在他說脖子會冷，還說以前都不知道自己的耳朵這麼大。
+    - es: Pero no ha vuelto a cortárselo, porque quiere repetir dentro de dos años.
+      zh: 不過他後來沒有再剪過頭髮，因為他想在兩年後再捐一次。
+  - - es: Te esperamos de diez a dos, sin cita.
+      zh: 十點到兩點等你來，不必預約。
+explanation: 這是髮廊邀請大家捐髮的海報，依序說明用途、條件，再用一位鄰居的經驗鼓勵還在猶豫的人。文中有許多描述頭髮和身體部位的單字。讀條件時，要分清楚哪些「沒有關係」（no importa），哪些是一定要做到的（tenemos que 和命令式）。
 learningPoints:
-  - 身體部位：**hombros**（肩膀）、**espalda**（背）、**cintura**（腰）、**cuello**（脖子）。
-  - "**pesar** 是「重量有……」，**pesar poco** 就是「很輕」。"
-  - "**dejar** 在西班牙常表示「借給」：te dejamos la faja。"
-  - "**quitarse** 是「脫下、拿下」身上的衣物，相反詞是 **ponerse**。"
+  - "髮色可以用 ser 來說：**rubio**、**moreno**、**pelirrojo**；髮質則說 tener el pelo **liso**（直）或 **rizado**（鬈）。"
+  - "**canas** 是「白頭髮」；**peluca** 是「假髮」，**peluquería** 是「髮廊」。"
+  - "**lavarse la cabeza** 和中文的「洗頭」一樣，指的是洗頭髮。"
+  - "身體部位：**espalda**（背）、**cintura**（腰）、**cuello**（脖子）、**orejas**（耳朵）。"
+  - "**como mínimo** 是「至少」。"
 grammarNotes:
   - grammarId: article-inalienable-possession
-    note: 「quítate **las** gafas」、「no puedes levantar **la** cabeza」：談自己的身體部位和隨身衣物時用定冠詞，不必用 tu、tus。
-  - grammarId: quantifiers-todo-otro-demasiado
-    note: 「**demasiado** grande para hacer deporte」：demasiado 修飾形容詞時不變化，搭配 para 表示「太……而不能……」。
+    note: 「Lávate **la** cabeza」「le temblaban **las** piernas」：身體部位前面用定冠詞，是誰的由代名詞表示。
+  - grammarId: possessives-stressed
+    note: 「Si **el tuyo** te llega a la mitad de la espalda」「han perdido **el suyo**」：兩處都省略了 pelo。
   - grammarId: imperative-tu-vosotros
-    note: 「**Ven** a probar un viernes」、「**Trae** una camisa vieja」：招募啟事用 tú 的命令式拉近距離；ven 是 venir 的不規則形式。
+    note: 「**ven** con el pelo completamente seco」「**Pregúntale** a Miguel」：海報用 tú 的命令式，語氣親切；ven 是 venir 的不規則形式。
 questions:
   - id: a2-text-43-q1
-    prompt: ¿Qué dice el anuncio sobre las personas bajas?
-    answer: Que no se ven, pero son necesarias.
+    prompt: ¿Para qué quiere el pelo la peluquería?
+    answer: Para ayudar a gente enferma.
     distractors:
-      - Que suben siempre al segundo piso.
-      - Que van abajo, pero llevan casco.
-    evidence: nadie las ve, pero sin ellas la torre se cae
-    explanation: 個子矮的人藏在底層，少了他們塔就會倒。他們不是站在第二層；啟事裡戴安全帽的是爬到頂端的小朋友。
+      - Para enseñar a nuevos peluqueros.
+      - Para venderlo a un teatro.
+    evidence: hace pelucas para personas que han perdido el suyo por una enfermedad
+    explanation: 頭髮會做成假髮，給因病掉髮的人使用。海報沒有提到訓練美髮師，也沒有說要把頭髮賣掉。
   - id: a2-text-43-q2
-    prompt: ¿Qué tiene que llevar una persona el primer día?
-    answer: Algo de ropa usada.
+    prompt: ¿Qué pelo no sirve?
+    answer: El que está mojado.
     distractors:
-      - Una tela para la cintura.
-      - Unas gafas de deporte.
-    evidence: Trae una camisa vieja
-    explanation: 要自備的只有一件舊襯衫。纏腰的長布由隊上出借；眼鏡則必須在開始前拿下來。
+      - El que ya está blanco.
+      - El que es muy rizado.
+    evidence: ven con el pelo completamente seco, porque húmedo se estropea en el sobre
+    explanation: 濕的頭髮寄送時會壞掉，所以一定要全乾。白頭髮不但可以捐，而且很缺；直髮或鬈髮都沒有關係。
   - id: a2-text-43-q3
-    prompt: ¿Por qué las personas de abajo solo ven la torre en foto?
-    answer: Porque pueden hacerse daño si miran arriba.
+    prompt: ¿Qué dice el aviso de Miguel?
+    answer: Que piensa regalar su pelo otra vez.
     distractors:
-      - Porque tienen que estar con los ojos cerrados.
-      - Porque a esa hora ya hay muy poca luz.
-    evidence: no puedes levantar la cabeza, porque es peligroso para el cuello
-    explanation: 底層的人抬頭可能傷到頸部，所以看不到塔。啟事沒有要求閉上眼睛，也沒提到光線不足。
+      - Que ahora va a la peluquería cada mes.
+      - Que estuvo muy tranquilo aquel día.
+    evidence: no ha vuelto a cortárselo, porque quiere repetir dentro de dos años
+    explanation: repetir 在這裡指再捐一次，所以他正在把頭髮留長，沒有再剪過。剪髮那天他閉著眼睛、兩腿發抖，一點也不鎮定。

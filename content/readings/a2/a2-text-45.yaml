@@ -2,76 +2,74 @@ id: a2-text-45
 level: A2
 type: other
 topic: food
-titleEs: El vaso de la tía Paloma
-titleZh: 帕洛瑪阿姨的杯子
+titleEs: Judías de postre y arroz con azúcar
+titleZh: 豆子當甜點，米飯加砂糖
 paragraphs:
-  - - es: "El blog de Emilio: un cocinero con poca suerte"
-      zh: 艾米里歐的部落格：運氣不太好的廚師
-  - - es: Los que me leéis desde hace tiempo ya sabéis que he intentado hacer las rosquillas de mi tía Paloma siete veces.
-      zh: 長期看我文章的各位都知道，帕洛瑪阿姨的炸甜圈我已經試做過七次了。
-    - es: "Su receta parece fácil: tres huevos, un vaso de azúcar, medio de aceite, cuatro de harina, levadura y un poco de anís."
-      zh: 她的食譜看起來很簡單：三顆蛋、一杯糖、半杯油、四杯麵粉、泡打粉，再加一點茴香酒。
-    - es: Pero las suyas son tiernas y las mías siempre salían duras como piedras.
-      zh: 可是她做的很鬆軟，我做的卻總是硬得像石頭。
-    - es: Cambié de harina, compré otra sartén y hasta pensé que mi tía me escondía algún ingrediente.
-      zh: 我換過麵粉，買了新的平底鍋，甚至懷疑阿姨對我隱瞞了什麼材料。
-  - - es: El sábado pasado fui a Cuenca y me senté en su cocina para verla trabajar.
-      zh: 上星期六我去了昆卡，坐在她的廚房裡看她做。
-    - es: Lo hizo todo igual que yo, hasta que abrió el armario y sacó «el vaso».
-      zh: 她的每個步驟都和我一樣，直到她打開櫥櫃，拿出「那個杯子」。
-    - es: ¡Era una tacita de café, vieja y sin asa!
-      zh: 那竟然是一個又舊又沒有把手的小咖啡杯！
-    - es: «El vaso de verdad se rompió hace treinta años, pero yo a esta la llamo igual», me explicó tranquilamente.
-      zh: 她若無其事地解釋：「原本的玻璃杯三十年前就破了，不過這個我還是照樣那麼叫。」
-    - es: Es decir, yo ponía el doble de harina para los mismos huevos.
-      zh: 也就是說，同樣是三顆蛋，我卻一直放了兩倍的麵粉。
-  - - es: Le pedí la taza, pero me dijo que no sale de su casa.
-      zh: 我向她借那個杯子，但她說杯子絕不出她家的門。
-    - es: Entonces lo pesé todo y lo apunté en gramos.
-      zh: 於是我把每樣材料都秤過，換算成公克記下來。
-    - es: Esta mañana he vuelto a hacer las rosquillas y por fin me han salido riquísimas.
-      zh: 今天早上我又做了一次，終於做出超好吃的炸甜圈。
-    - es: Mañana os doy las cantidades exactas.
-      zh: 明天再把準確的份量告訴大家。
-  - - es: El mes que viene quiero aprender a hacer su arroz con leche.
-      zh: 下個月我想學做她的米布丁。
-    - es: La receta dice «dos cucharadas de azúcar», y ya tengo miedo de ver la cuchara.
-      zh: 食譜上寫著「兩匙糖」，我已經不敢想像那支湯匙長什麼樣子了。
-explanation: 艾米里歐在部落格分享自己一再失敗、最後找出原因的下廚經驗。rosquillas 是西班牙家常的環形點心，常帶有茴香的香氣；老一輩的食譜習慣用家裡的杯子、湯匙計量，很少寫公克。要看懂這個故事，得先分清楚 vaso 和 taza 是兩種不同的杯子。
+  - - es: "El blog de Emilio: un español en Taiwán"
+      zh: 艾米里歐的部落格：一個西班牙人在台灣
+  - - es: En mi primera semana aquí compré en la calle un pastel redondo y caliente, lleno de una crema oscura.
+      zh: 來這裡的第一個星期，我在路邊買了一個圓圓熱熱的點心，裡面滿是深色的餡。
+    - es: Pensé que era chocolate, pero eran judías.
+      zh: 我以為是巧克力，結果是豆子。
+    - es: ¡Judías rojas con azúcar!
+      zh: 加了糖的紅豆！
+    - es: En mi casa las judías se comen con chorizo, con ajo y con mucho pan, así que no pude terminarlo.
+      zh: 在我們家，豆子是配臘腸、大蒜和很多麵包吃的，所以我實在吃不完。
+  - - es: Esa noche se lo conté a Paloma, mi compañera de piso, que es taiwanesa y estudia español.
+      zh: 那天晚上，我把這件事告訴室友帕洛瑪，她是台灣人，正在學西班牙文。
+    - es: Para enseñarle un postre «normal», le preparé arroz con leche, con su canela y su piel de limón.
+      zh: 為了讓她見識什麼叫「正常的」甜點，我做了米布丁給她，肉桂和檸檬皮一樣不少。
+    - es: Lo probó y puso la misma cara que yo con las judías.
+      zh: 她嘗了一口，表情就跟我吃到紅豆時一模一樣。
+    - es: «Es como la sopa de arroz que desayuna mi abuelo, pero fría y con leche», me dijo.
+      zh: 「這好像我阿公早餐吃的稀飯，只不過是冷的，還加了牛奶。」她說。
+    - es: Luego me preguntó si podía ponerle un huevo salado.
+      zh: 接著她問我，可不可以加一顆鹹蛋。
+  - - es: Entonces hicimos un trato.
+      zh: 於是我們做了一個約定。
+    - es: Antes de decir «no me gusta», hay que probar cada plato tres veces, en tres días diferentes.
+      zh: 每道菜都要分三天、吃過三次，才可以說「我不喜歡」。
+    - es: La primera vez solo notas la sorpresa; el sabor llega después.
+      zh: 第一次你只感覺得到驚訝，味道是之後才嘗得出來的。
+  - - es: Han pasado seis meses y la señora de los pasteles ya me guarda dos todas las tardes.
+      zh: 六個月過去了，現在賣點心的阿姨每天下午都會幫我留兩個。
+    - es: Paloma todavía dice que mi postre es muy raro, pero ayer dejé cuatro vasos en la nevera y hoy solo queda uno.
+      zh: 帕洛瑪還是說我的甜點很奇怪，可是昨天我在冰箱裡放了四杯，今天只剩一杯。
+explanation: 艾米里歐在部落格分享他和台灣室友互相被對方的甜點嚇到的經過，他買的點心就是紅豆車輪餅。在西班牙，豆類幾乎都煮成鹹的燉菜；用牛奶和糖煮成的 arroz con leche 則是最家常的甜點之一。最後一段沒有直接說兩人的口味變了，要從細節看出來。
 learningPoints:
-  - "**vaso** 是沒有把手的水杯，**taza** 是有把手（**asa**）的咖啡杯或茶杯；**tacita** 是小的 taza。"
-  - "**salir** 加形容詞可以說明料理做出來的結果：me han salido riquísimas。"
-  - 形容口感時，**tierno** 是「鬆軟、軟嫩的」，**duro** 是「硬的」。
-  - "**el doble de** 是「兩倍的」；**es decir** 是「也就是說」。"
+  - "**judías** 在西班牙指菜豆一類的「豆子」；**postre** 是飯後的「甜點」。"
+  - "**probar** 是「嘗嘗看」，**sabor** 是「味道」，**salado** 是「鹹的」。"
+  - "**lleno de** 是「裝滿……的」。"
+  - "**poner cara** 是「露出某種表情」；**hacer un trato** 是「做個約定」。"
 grammarNotes:
-  - grammarId: possessives-stressed
-    note: 「**las suyas** son tiernas y **las mías** siempre salían duras」：兩者都代替 rosquillas，所以用陰性複數。
-  - grammarId: perfect-vs-preterite
-    note: 「El sábado pasado **fui** a Cuenca」用簡單過去式；「Esta mañana **he vuelto** a hacer las rosquillas」是今天的事，用現在完成式。
-  - grammarId: adverbs-of-manner
-    note: 「me explicó **tranquilamente**」：形容詞的陰性形 tranquila 加上 -mente，就成了說明方式的副詞。
+  - grammarId: preterite-irregular
+    note: 「no **pude** terminarlo」「**puso** la misma cara」「**hicimos** un trato」：poder、poner 和 hacer 的簡單過去式都是不規則變化。
+  - grammarId: temporal-antes-despues-infinitive
+    note: 「**Antes de decir** «no me gusta»」：antes de 後面接原形動詞。
+  - grammarId: ya-todavia
+    note: 「**ya** me guarda dos」表示情況已經改變；「**todavía** dice que mi postre es muy raro」表示到現在還是一樣。
 questions:
   - id: a2-text-45-q1
-    prompt: ¿Para qué fue Emilio a Cuenca?
-    answer: Para ver cómo cocinaba su tía.
+    prompt: ¿Por qué no terminó Emilio su primer pastel?
+    answer: Porque para él las judías eran una comida salada.
     distractors:
-      - Para comprar una sartén mejor.
-      - Para llevarle rosquillas a su tía.
-    evidence: me senté en su cocina para verla trabajar
-    explanation: 他特地去看阿姨怎麼做。買鍋子是去昆卡之前就試過的辦法；文中沒說他帶點心給阿姨。
+      - Porque el chocolate estaba demasiado caliente.
+      - Porque la crema tenía un sabor muy fuerte a ajo.
+    evidence: En mi casa las judías se comen con chorizo, con ajo y con mucho pan
+    explanation: 他從小吃的豆子都是鹹的，一時無法接受甜的紅豆。點心裡並沒有巧克力；大蒜是他家裡煮豆子時放的。
   - id: a2-text-45-q2
-    prompt: ¿Por qué le salían mal las rosquillas?
-    answer: Porque usaba una medida demasiado grande.
+    prompt: ¿Qué decidieron Emilio y Paloma?
+    answer: Dar varias oportunidades a cada comida nueva.
     distractors:
-      - Porque en la receta faltaba un ingrediente.
-      - Porque ponía más huevos de los necesarios.
-    evidence: yo ponía el doble de harina para los mismos huevos
-    explanation: 阿姨說的「一杯」其實是小咖啡杯，他用一般的水杯量，麵粉就多了一倍。少了某樣材料只是他原先的猜測；蛋的數量兩人一樣。
+      - Cocinar juntos en casa tres días a la semana.
+      - Preparar cada uno solo los platos de su país.
+    evidence: hay que probar cada plato tres veces, en tres días diferentes
+    explanation: 他們約好每道菜要試三次才能下結論。「三天」指的是分三天試吃，不是一起下廚；他們也沒有說好各煮各的。
   - id: a2-text-45-q3
-    prompt: ¿Qué va a publicar Emilio mañana?
-    answer: El peso de cada ingrediente.
+    prompt: ¿Qué pasa seis meses después?
+    answer: Los dos comen el dulce que antes no les gustaba.
     distractors:
-      - La receta del arroz con leche.
-      - Una foto de la taza de su tía.
-    evidence: Mañana os doy las cantidades exactas.
-    explanation: 他把材料都秤過並換算成公克，明天要公布準確的份量。米布丁是下個月才要學的；他沒說要貼杯子的照片。
+      - Emilio ya sabe hacer en casa los pasteles de judías.
+      - Nadie toca el arroz con leche de la nevera.
+    evidence: ayer dejé cuatro vasos en la nevera y hoy solo queda uno
+    explanation: 艾米里歐天天買紅豆餅；帕洛瑪嘴上說奇怪，冰箱裡的米布丁卻少了三杯。紅豆餅是跟攤販買的，不是他自己做的。

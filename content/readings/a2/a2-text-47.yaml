@@ -2,76 +2,74 @@ id: a2-text-47
 level: A2
 type: notice
 topic: education
-titleEs: Los deberes son para los niños
-titleZh: 作業是給孩子做的
+titleEs: Las mochilas no tienen exámenes
+titleZh: 背包不用考試
 paragraphs:
-  - - es: "Colegio Monte Verde, Bilbao: aviso a las familias de tercero de primaria"
-      zh: 畢爾包綠山小學：給三年級家長的通知
-  - - es: El mes pasado, el profesor Julián pidió a sus alumnos un puente hecho con cartón y otros materiales de casa.
-      zh: 上個月，胡利安老師請學生用紙板和家裡的其他材料做一座橋。
-    - es: Hemos recibido veinticuatro trabajos excelentes.
-      zh: 我們收到了二十四件出色的作品。
-    - es: Tres tienen luz eléctrica y uno se abre con el móvil.
-      zh: 其中三座有電燈，還有一座可以用手機控制開合。
-    - es: Cuando le preguntamos a su autor, de ocho años, cómo lo hizo, nos contestó que no lo sabía porque a esa hora ya estaba en la cama.
-      zh: 我們問那位八歲的作者是怎麼做的，他回答說不知道，因為那個時間他已經上床睡覺了。
-  - - es: Sabemos que ustedes quieren ayudar, pero los niños también aprenden cuando algo les sale mal.
-      zh: 我們知道各位是想幫忙，但孩子也會從失敗中學習。
-    - es: Un puente que se cae enseña más que un puente perfecto.
-      zh: 一座會垮的橋，比一座完美的橋更能讓人學到東西。
-    - es: Por eso, a partir del próximo trimestre, todos los trabajos manuales se van a hacer en clase.
-      zh: 因此，從下學期開始，所有勞作都將在課堂上完成。
-    - es: Las familias solo tienen que mandar el material.
-      zh: 家長只需要讓孩子把材料帶來。
-  - - es: Los demás deberes no deben durar más de media hora al día.
-      zh: 其他作業每天不應該花超過半小時。
-    - es: Si su hijo o su hija no entiende un ejercicio, déjenlo sin hacer y escriban una nota en la agenda.
-      zh: 如果孩子有哪一題不懂，請讓那一題空著，並在聯絡簿上留言。
-    - es: Así el profesor sabe qué tiene que volver a explicar.
-      zh: 這樣老師才知道哪裡需要再講解一次。
-  - - es: Por último, como hemos visto que a muchos de ustedes les encanta construir cosas, los esperamos el sábado a las diez en el patio.
-      zh: 最後，既然我們發現許多家長熱愛動手做東西，星期六十點就在操場恭候各位。
-    - es: Necesitamos un castillo para la obra de teatro de fin de curso.
-      zh: 學年末的話劇演出需要一座城堡。
-    - es: Esta vez pueden firmarlo con su propio nombre.
-      zh: 這一次，各位可以簽上自己的名字。
-  - - es: Gloria Etxeberria, directora
-      zh: 校長 葛蘿莉亞．艾切貝里亞
-explanation: 校長發通知給家長，委婉地請大家不要再替孩子做作業。她沒有直接指責，而是先舉一個好笑的例子，再宣布新的做法，最後替手癢的家長另外安排任務。西班牙的小學一學年分成三個學期（trimestres）。
+  - - es: "Biblioteca de la Facultad de Derecho: normas para la época de exámenes"
+      zh: 法學院圖書館：考試期間使用規定
+  - - es: El lunes pasado, a las once de la mañana, no quedaba ni un sitio libre en nuestra sala de estudio.
+      zh: 上星期一上午十一點，本館的自習室連一個空位都不剩。
+    - es: Sin embargo, en las doscientas sillas solo había noventa personas.
+      zh: 然而，兩百張椅子上只坐了九十個人。
+    - es: En las demás estudiaban mochilas, abrigos, carpetas y un plátano.
+      zh: 在其他位子上用功的，是背包、外套、資料夾和一根香蕉。
+    - es: Mientras tanto, treinta alumnos repasaban sus apuntes sentados en la escalera.
+      zh: 同一時間，有三十位學生坐在樓梯上複習筆記。
+  - - es: Por eso, desde mañana vais a encontrar un reloj de cartón en cada sitio.
+      zh: 因此，從明天起，每個座位上都會有一個紙板做的時鐘。
+    - es: Si salís a descansar, marcad en él la hora de salida.
+      zh: 如果要出去休息，請在上面撥出離開的時間。
+    - es: Tenéis treinta minutos para volver, o sesenta entre las dos y las cuatro, porque sabemos que también hay que comer.
+      zh: 你們必須在三十分鐘內回來；兩點到四點之間則是六十分鐘，因為我們知道飯總是要吃的。
+    - es: Después de ese tiempo, vamos a llevar vuestras cosas a la entrada y otro estudiante puede sentarse.
+      zh: 超過時間，我們就會把東西移到入口，位子讓給其他同學。
+    - es: Tampoco está permitido guardar sitio a ese amigo que «está llegando» y que todavía no se ha levantado de la cama.
+      zh: 另外，也不可以替那位「快到了」、其實還沒起床的朋友占位子。
+  - - es: También tenemos una buena noticia.
+      zh: 我們也有一個好消息。
+    - es: Hasta el final de los exámenes abrimos el aula doce para los trabajos en grupo, y allí sí podéis hablar.
+      zh: 到考試結束為止，我們開放十二號教室供小組作業使用，在那裡就可以交談。
+  - - es: Mucha suerte a todos.
+      zh: 祝大家考試順利。
+    - es: El plátano, que ha pasado aquí más horas que nadie, seguro que aprueba.
+      zh: 至於那根香蕉，它在這裡待得比誰都久，一定會及格。
+    - es: Gloria Etxeberria, directora de la biblioteca
+      zh: 館長　葛蘿莉亞．艾切貝利亞
+explanation: 大學圖書館為了解決用物品占位子的問題，公布了新的規定。西班牙大學的期末考多半集中在一月和五、六月，這段期間圖書館常常一位難求。公告用 vosotros 對學生說話，先用數字說明問題，再交代做法；讀到時間限制時，要留意有沒有例外的時段。
 learningPoints:
-  - "**los deberes** 是「回家作業」，習慣用複數；**un trabajo** 在學校指「報告、作品」，**trabajos manuales** 是「勞作」。"
-  - "**tercero de primaria** 是「小學三年級」；**fin de curso** 是「學年末」。"
-  - "**agenda** 是記事本，在小學的作用就像台灣的聯絡簿。"
-  - "**dejar algo sin hacer** 是「把某件事留著不做」。"
+  - "**apuntes** 是上課抄的「筆記」，**repasar** 是「複習」。"
+  - "**sitio** 在這裡是「位子」：**sitio libre** 是空位，**guardar sitio** 是替人占位子。"
+  - "**está permitido** 加原形動詞表示「可以做……」，相反的說法是 está prohibido。"
+  - "**aprobar** 是「及格」，不及格則是 suspender。"
 grammarNotes:
-  - grammarId: past-participle-forms
-    note: 「un puente **hecho** con cartón」、「Hemos **recibido** veinticuatro trabajos」：hecho 是 hacer 的不規則過去分詞，recibido 則是規則變化。
-  - grammarId: imperative-usted-ustedes
-    note: 「**déjenlo** sin hacer y **escriban** una nota」：ustedes 的命令式，-ar 動詞以 -en 結尾，-er 和 -ir 動詞以 -an 結尾。
-  - grammarId: gustar-type-verbs
-    note: 「a muchos de ustedes **les encanta** construir cosas」：主詞是原形動詞 construir，所以 encantar 用單數。
+  - grammarId: imperfect-description-habit
+    note: 「no **quedaba** ni un sitio libre」「treinta alumnos **repasaban** sus apuntes」：用未完成過去式描寫過去某一刻的場景。
+  - grammarId: imperative-tu-vosotros
+    note: 「**marcad** en él la hora de salida」：vosotros 的肯定命令式，是把原形動詞字尾的 -r 改成 -d。
+  - grammarId: ir-a-infinitive
+    note: 「desde mañana **vais a encontrar** un reloj de cartón」：用 ir a 加原形動詞宣布即將實施的事。
 questions:
   - id: a2-text-47-q1
-    prompt: ¿Por qué escribe la directora este aviso?
-    answer: Porque algunos trabajos los han hecho los padres.
+    prompt: ¿Qué problema hubo el lunes en la biblioteca?
+    answer: Muchos sitios estaban ocupados solo por objetos.
     distractors:
-      - Porque algunos alumnos han usado el móvil en clase.
-      - Porque algunos niños se acuestan demasiado tarde.
-    evidence: nos contestó que no lo sabía porque a esa hora ya estaba en la cama
-    explanation: 橋做好的時候「作者」已經睡了，可見是家長代勞。手機是用來控制那座橋的，和上課用手機無關；通知也沒說孩子太晚睡。
+      - Muchos alumnos estaban comiendo dentro de la sala.
+      - Muchas sillas de la sala estaban rotas.
+    evidence: En las demás estudiaban mochilas, abrigos, carpetas y un plátano.
+    explanation: 超過一半的位子上只有東西、沒有人，想念書的學生只好坐樓梯。香蕉是用來占位子的，沒有人在吃；椅子也沒有壞。
   - id: a2-text-47-q2
-    prompt: ¿Qué deben hacer las familias si un ejercicio es muy difícil?
-    answer: Avisar al profesor por escrito.
+    prompt: Una alumna sale a las dos y media. ¿Hasta qué hora puede volver sin perder su sitio?
+    answer: Hasta las tres y media.
     distractors:
-      - Terminarlo junto con el niño.
-      - Llamar por teléfono al colegio.
-    evidence: déjenlo sin hacer y escriban una nota en la agenda
-    explanation: 家長應該在聯絡簿上留言告訴老師。那一題要空著，而不是陪孩子做完；通知也沒有請家長打電話。
+      - Hasta las tres en punto.
+      - Hasta las cuatro y media.
+    evidence: o sesenta entre las dos y las cuatro
+    explanation: 兩點到四點是午餐時段，可以離開六十分鐘，所以期限是三點半。三點是用平常的三十分鐘算的；四點半已經離開兩個小時了。
   - id: a2-text-47-q3
-    prompt: ¿Para qué invita el colegio a los padres el sábado?
-    answer: Para ayudar a preparar un espectáculo.
+    prompt: ¿Para qué sirve el aula doce?
+    answer: Para estudiar con otros compañeros.
     distractors:
-      - Para ver actuar a sus hijos en el patio.
-      - Para visitar un castillo con los alumnos.
-    evidence: Necesitamos un castillo para la obra de teatro de fin de curso.
-    explanation: 學校請家長來做話劇要用的城堡，也就是幫忙準備演出。正式演出在學年末，不是這個星期六；城堡是道具，不是參觀的景點。
+      - Para recoger las mochilas perdidas.
+      - Para hacer los exámenes finales.
+    evidence: abrimos el aula doce para los trabajos en grupo
+    explanation: 十二號教室開放給小組使用，可以一起討論。被收走的東西放在入口；考試結束只是開放的期限，那裡並不是考場。

@@ -2,77 +2,76 @@ id: b1-text-10
 level: B1
 type: other
 topic: shopping
-titleEs: Lola Arjona, la mujer que vendía los zapatos de uno en uno
-titleZh: 蘿拉．阿爾霍納：把鞋子一隻一隻賣的女人
+titleEs: Lola Arjona, la novelista de los escaparates
+titleZh: 蘿拉．阿爾霍納，櫥窗裡的小說家
 paragraphs:
-  - - es: Dolores Arjona, Lola para todo el mundo, nació en Córdoba en 1948, en el piso de encima de la zapatería de sus padres.
-      spoken: Dolores Arjona, Lola para todo el mundo, nació en Córdoba en mil novecientos cuarenta y ocho, en el piso de encima de la zapatería de sus padres.
-      zh: 朵洛蕾絲．阿爾霍納，大家都叫她蘿拉，1948 年出生於哥多華，就在父母鞋店的樓上。
-    - es: A los catorce años ya atendía a los clientes y adivinaba qué número calzaban al verlos entrar por la puerta.
-      zh: 她十四歲就在店裡招呼客人，一看到客人進門，就猜得出對方穿幾號鞋。
-    - es: A los treinta heredó el negocio, que iba bastante mal porque acababan de abrir unos grandes almacenes muy cerca.
-      zh: 三十歲時她繼承了這家店，當時生意相當差，因為附近剛開了一家百貨公司。
-  - - es: Estaba pensando en cerrar cuando, una tarde de rebajas, entró Jaime, un joven que había perdido una pierna en un accidente de moto.
-      zh: 就在她考慮把店收掉時，折扣季的某天下午，海梅走了進來；這個年輕人在機車事故中失去了一條腿。
-    - es: El chico pagó un par de botas, se puso la derecha y le pidió permiso para dejar allí la otra.
-      zh: 他付了一雙靴子的錢，穿上右腳那隻，然後問她能不能把另一隻留在店裡。
-    - es: A Lola le pareció injusto y le devolvió la mitad del dinero.
-      zh: 蘿拉覺得這樣不公平，就退了一半的錢給他。
-    - es: "Al día siguiente colocó la bota en el escaparate con un cartel: «Se venden zapatos sueltos»."
-      zh: 第二天，她把那隻靴子擺進櫥窗，旁邊放了一張告示：「鞋子可單隻購買」。
-  - - es: Los demás comerciantes le dijeron que estaba loca.
-      zh: 其他店家都說她瘋了。
-    - es: Sin embargo, pronto empezaron a llegar personas de toda Andalucía.
-      zh: 沒想到不久之後，安達魯西亞各地都有人找上門來。
-    - es: La mayoría tenía un pie más grande que el otro y llevaba años comprando dos pares para usar solo uno.
-      zh: 他們大多是兩腳一大一小，多年來都得買兩雙才能湊成一雙穿。
-    - es: Lola apuntaba sus números y sus gustos en fichas y, cuando le sobraba un zapato, llamaba al cliente que podía necesitarlo.
-      zh: 蘿拉把他們的鞋號和喜好記在卡片上，只要多出一隻鞋，就打電話給可能用得上的客人。
-    - es: Llegó a tener más de tres mil fichas.
-      zh: 這些卡片後來累積到三千多張。
-  - - es: Un cura de Lucena compró aquella primera bota.
-      zh: 最初的那隻靴子，被盧塞納的一位神父買走了。
-    - es: Él y Jaime compartieron todos sus pares durante veinticinco años, aunque nunca se pusieron de acuerdo en el color y tenían que elegir por turnos.
-      zh: 此後二十五年，他和海梅每一雙鞋都合買，只是兩人對顏色從來沒有共識，只好輪流挑。
-  - - es: Lola se jubiló a los setenta y hoy su sobrina sigue vendiendo del mismo modo por internet.
-      zh: 蘿拉七十歲退休，如今她的姪女在網路上繼續用同樣的方式賣鞋。
-    - es: "Cuando le preguntan por el secreto de su éxito, la vieja zapatera responde: «Cobrar solo lo que el cliente se lleva»."
-      zh: 每當有人問起成功的祕訣，這位賣了一輩子鞋的老太太總是回答：「客人帶走多少，就只收多少錢。」
-explanation: 這篇小傳敘述一家快倒閉的鞋店，如何因為一個體貼的舉動找到新客群。傳記常用「a los 加年齡」標示人生階段，順著這些時間標記就能整理出主角的經歷；第二段是整個故事的轉折點。
+  - - es: Lola Arjona nació en Córdoba en 1944.
+      spoken: Lola Arjona nació en Córdoba en mil novecientos cuarenta y cuatro.
+      zh: 蘿拉．阿爾霍納 1944 年出生於哥多華。
+    - es: Soñaba con ser escritora, pero en su casa hacía falta dinero, así que a los dieciséis años entró de dependienta en una tienda de ropa.
+      zh: 她夢想成為作家，但家裡需要錢，所以十六歲就進了一家服飾店當店員。
+    - es: Llevaba diez años doblando camisas cuando abrieron enfrente unos grandes almacenes con precios mucho más bajos.
+      zh: 她摺了十年的襯衫之後，對面開了一家價格低得多的百貨公司。
+  - - es: Como el dueño, don Jaime, no podía pagar anuncios, Lola se ofreció a encargarse del escaparate.
+      zh: 老闆海梅先生付不起廣告費，蘿拉便自告奮勇負責櫥窗。
+    - es: Solo tenía dos maniquíes viejos, un hombre y una mujer, y los colocó de espaldas, cada uno en una esquina.
+      zh: 她手上只有一男一女兩個舊的假人模特兒，她讓兩人背對背，各站一個角落。
+    - es: El lunes siguiente, él había girado un poco la cabeza.
+      zh: 到了下個星期一，他的頭稍微轉了過來。
+    - es: Una semana después, ella había dejado caer un guante.
+      zh: 再過一個星期，她故意掉了一隻手套。
+    - es: Al cabo de dos meses, la gente hacía cola los lunes para ver el nuevo capítulo, y muchas clientas entraban a probarse «el vestido de la primera cita» sin preguntar cuánto costaba.
+      zh: 兩個月後，每逢星期一就有人排隊等著看最新一集，許多女客人走進店裡試穿「第一次約會的那件洋裝」，連價錢都不問。
+  - - es: La historia siempre dependía de lo que sobraba en el almacén.
+      zh: 劇情怎麼發展，向來要看倉庫裡什麼東西賣不掉。
+    - es: Si había demasiados bañadores, la pareja se iba a la playa; si no se vendían los pijamas, él cogía la gripe.
+      zh: 泳衣太多，這一對就去海邊；睡衣滯銷，男主角就得流感。
+    - es: Lola solo se equivocó una vez, cuando mató al protagonista para dar salida a unos abrigos negros.
+      zh: 蘿拉只失算過一次：為了出清一批黑色大衣，她讓男主角死了。
+    - es: Nadie compró nada durante quince días y tuvo que explicar, con un cartel, que todo había sido un sueño.
+      zh: 整整兩個星期沒有人上門買東西，她只好貼出海報，說明那一切只是一場夢。
+  - - es: Los grandes almacenes le ofrecieron el doble de sueldo, pero ella no aceptó, porque allí los escaparates se decidían en Madrid.
+      zh: 百貨公司開出兩倍的薪水挖角，她沒有答應，因為那裡的櫥窗都由馬德里那邊決定。
+    - es: Se jubiló a los sesenta y cinco años, después de unos dos mil capítulos.
+      zh: 她在六十五歲退休，前後大約推出了兩千集。
+    - es: Cuando un periodista le preguntó si le daba pena no tener ningún libro publicado, contestó que pocos escritores habían tenido que limpiar del cristal las huellas de sus lectores.
+      zh: 有記者問她，從來沒出過書會不會遺憾；她回答，可沒有幾個作家需要擦掉讀者留在玻璃上的指印。
+explanation: 這是一篇虛構人物的小傳：想當作家的店員把櫥窗變成連載故事，替小店留住了顧客。四個段落依序是背景、點子、經營手法和晚年的回顧。第二、三段裡的 él、ella、la pareja 和 el protagonista 指的都是假人模特兒，閱讀時要分清楚哪些是真實人生、哪些是櫥窗裡的劇情。
 learningPoints:
-  - "鞋子的尺寸叫 **número**，動詞用 **calzar**：¿Qué número calzas? 衣服的尺寸則是 talla。"
-  - "**grandes almacenes**（百貨公司）和 **rebajas**（折扣季）習慣用複數；**escaparate** 是「櫥窗」。"
-  - "**suelto** 指「不成套的、零賣的」；dinero suelto 則是「零錢」。"
-  - "**cobrar** 是店家「收錢」，**devolver el dinero** 是「退錢」。"
+  - "**escaparate** 是「櫥窗」，**maniquí** 是展示衣服的「假人模特兒」，**dependienta** 是「女店員」。"
+  - "單數的 **almacén** 是「倉庫」，**grandes almacenes** 則是「百貨公司」。"
+  - "**probarse** 是「試穿」；**hacer cola** 是「排隊」。"
+  - "**sobrar** 是「多出來、剩下」；**dar salida a** 是把存貨「銷出去」。"
+  - "**quince días** 是西班牙人說「兩個星期」的習慣說法。"
 grammarNotes:
-  - grammarId: se-passive
-    note: 「**Se venden** zapatos sueltos」：告示常用的句型，動詞配合複數的 zapatos。
   - grammarId: duration-llevar
-    note: 「**llevaba** años **comprando** dos pares」：llevar 用未完成過去式，表示到過去那個時候已經持續了多久。
-  - grammarId: periphrases-seguir-dejar
-    note: 「su sobrina **sigue vendiendo** del mismo modo」：seguir 加現在分詞，表示「繼續、仍然」在做。
+    note: 「**Llevaba** diez años **doblando** camisas cuando abrieron enfrente unos grandes almacenes」：llevar 的未完成過去式加現在分詞，表示到過去某個時間為止已經持續多久。
+  - grammarId: pluperfect
+    note: 「El lunes siguiente, él **había girado** un poco la cabeza」：路人看到的時候，變化已經發生了，所以用過去完成式。
+  - grammarId: prepositional-verbs
+    note: 「**Soñaba con** ser escritora」「**dependía de** lo que sobraba」：這些動詞各有固定搭配的介系詞，要一起記。
 questions:
   - id: b1-text-10-q1
-    prompt: Cuando Lola se quedó con la tienda, las ventas eran bajas por…
-    answer: la competencia de otro comercio.
+    prompt: ¿Cómo consiguió Lola atraer a los clientes?
+    answer: Contando una historia que avanzaba cada semana.
     distractors:
-      - su poca experiencia con los clientes.
-      - la mala calidad de los productos.
-    evidence: iba bastante mal porque acababan de abrir unos grandes almacenes muy cerca
-    explanation: 生意差是因為附近新開了百貨公司。她十四歲就在店裡幫忙，並不缺經驗；文中也沒說鞋子品質不好。
+      - Bajando los precios de los vestidos cada lunes.
+      - Escribiendo anuncios para la prensa de la ciudad.
+    evidence: la gente hacía cola los lunes para ver el nuevo capítulo
+    explanation: 她每週調整櫥窗，讓兩個假人演出連續的故事。價格低的是對面的百貨公司，她的客人連價錢都不問；老闆也付不起廣告費。
   - id: b1-text-10-q2
-    prompt: ¿Qué hizo Lola el día que conoció a Jaime?
-    answer: Decidió cobrarle una sola bota.
+    prompt: ¿En qué se fijaba Lola para inventar cada capítulo?
+    answer: En la ropa que la tienda necesitaba vender.
     distractors:
-      - Le regaló un segundo par de botas.
-      - Le cambió las botas por unos zapatos.
-    evidence: A Lola le pareció injusto y le devolvió la mitad del dinero.
-    explanation: 她退還一半的錢，等於只收一隻靴子的價錢。她沒有多送一雙，也沒有幫他換成別的鞋。
+      - En las ideas que le proponían las clientas.
+      - En los sueños que tenía por las noches.
+    evidence: La historia siempre dependía de lo que sobraba en el almacén.
+    explanation: 倉庫裡什麼賣不掉，劇情就往那裡發展。文中沒有說顧客提供點子；「一場夢」只是她讓男主角復活的藉口。
   - id: b1-text-10-q3
-    prompt: ¿Qué les pasaba a la mayor parte de los nuevos clientes?
-    answer: Necesitaban dos números distintos.
+    prompt: ¿Por qué no quiso trabajar en los grandes almacenes?
+    answer: Porque allí no iba a tener libertad para crear.
     distractors:
-      - Habían sufrido algún accidente.
-      - Tenían los pies demasiado grandes.
-    evidence: La mayoría tenía un pie más grande que el otro
-    explanation: 大多數客人兩腳一大一小，所以需要兩種鞋號，並不是兩隻腳都太大。文中提到出過意外的只有 Jaime。
+      - Porque para eso tenía que irse a vivir a Madrid.
+      - Porque el sueldo le parecía demasiado bajo.
+    evidence: allí los escaparates se decidían en Madrid
+    explanation: 百貨公司的櫥窗由馬德里那邊決定，她就不能自己編故事了。那家店就在對面，不必搬家；對方開的薪水還是原來的兩倍。

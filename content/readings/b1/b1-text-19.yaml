@@ -2,88 +2,80 @@ id: b1-text-19
 level: B1
 type: email
 topic: society
-titleEs: Presidenta por un domingo
-titleZh: 星期日，我當了一天主席
+titleEs: Oficialmente, tú no vives aquí
+titleZh: 照官方紀錄，你不住在這裡
 paragraphs:
   - - es: "Hola, Gerardo:"
       zh: 嗨，赫拉爾多：
-  - - es: Me preguntas por qué no fui a tu comida del domingo.
-      zh: 你問我星期日為什麼沒去你的聚餐。
-    - es: Pues porque me tocó ser presidenta de una mesa electoral aquí, en Salamanca.
-      zh: 因為我被抽中在薩拉曼卡這裡當投票所的主席啦。
-    - es: Ya sabes que se elige a la gente por sorteo y que es obligatorio ir.
-      zh: 你也知道，人選是抽籤決定的，而且不能不去。
-    - es: Te confieso que me leí entera la lista de excusas oficiales, pero estoy sanísima y no me casaba ese día.
-      zh: 老實說，我把可以免除義務的正式理由從頭到尾看了一遍，偏偏我健康得很，那天也沒有要結婚。
-  - - es: A las ocho de la mañana ya estaba en el colegio del barrio, de muy mal humor.
-      zh: 早上八點我就到了社區的小學，心情差得很。
-    - es: Mis compañeros eran un carnicero de sesenta años y una estudiante de Filosofía con el pelo azul.
-      zh: 和我同組的是一位六十歲的肉販，和一個染了藍頭髮的哲學系女學生。
-    - es: No hablamos de política, aunque estaba claro que no votaban al mismo partido.
-      zh: 我們沒聊政治，不過他們倆顯然不是投同一個黨。
-    - es: Sin embargo, a mediodía ya compartían el bocadillo y él le estaba buscando piso a ella entre sus clientes.
-      zh: 可是到了中午，兩人已經在分吃三明治，他還向自己的顧客打聽，幫她找房子。
-  - - es: Por nuestra mesa pasaron más de cuatrocientos vecinos.
-      zh: 來我們這一桌投票的居民有四百多位。
-    - es: Llevo nueve años en esta calle y me dio vergüenza conocer a tan pocos.
-      zh: 我在這條街住了九年，認識的人卻這麼少，真是慚愧。
-    - es: Vino un enfermero nacido en Senegal, que votaba por primera vez como español y se había puesto traje.
-      zh: 有一位在塞內加爾出生的護理師，第一次以西班牙人的身分投票，還特地穿了西裝。
-    - es: Y vino doña Pura, de noventa y seis años, que tardó diez minutos en cruzar el patio.
-      zh: 還有九十六歲的普拉女士，光是穿過操場就花了十分鐘。
-    - es: Le pregunté por qué no votaba por correo y me contestó que había pasado media vida sin elecciones libres y que quería ver caer su sobre en la urna.
-      zh: 我問她為什麼不用通訊投票，她回答說，自己有半輩子都沒有自由選舉可以參加，所以要親眼看著選票掉進票箱。
-    - es: Después de eso, dejé de quejarme.
-      zh: 聽完這句話，我就不再抱怨了。
-  - - es: Cerramos a las ocho de la tarde y nos pusimos a contar.
-      zh: 晚上八點投票結束，我們開始計票。
-    - es: Nos faltaba un voto, así que tuvimos que repetirlo todo tres veces, hasta que el carnicero descubrió dos sobres pegados.
-      zh: 票數少了一張，我們只好整個重算三次，最後肉販才發現有兩個選票信封黏在一起。
-    - es: Llegué a casa a la una, agotada, pero pensando que a lo mejor ese era el de doña Pura.
-      zh: 我半夜一點才回到家，累壞了，心裡卻想著：說不定那一張就是普拉女士的。
-  - - es: ¿Comemos este domingo?
-      zh: 這個星期日一起吃飯好嗎？
-    - es: Yo llevo la carne, que ahora me hacen descuento.
-      zh: 肉我來帶，現在有人會給我打折了。
+  - - es: Hoy no te escribo como vecina, sino como alcaldesa.
+      zh: 今天我不是以鄰居的身分，而是以村長的身分寫信給你。
+    - es: Llevas tres años viviendo en el pueblo con Inés y las niñas, tienes gallinas y ya te quejas de los turistas igual que nosotros.
+      zh: 你和伊內絲帶著兩個女兒在村裡住了三年，養了雞，也已經跟我們一樣會抱怨觀光客了。
+    - es: Sin embargo, ayer revisé el padrón y descubrí que, oficialmente, los cuatro seguís viviendo en Madrid.
+      zh: 可是我昨天查了居民名冊，發現照官方紀錄，你們一家四口還住在馬德里。
+  - - es: Quizá te parezca un simple papel, pero buena parte del dinero que recibe el ayuntamiento depende del número de habitantes.
+      zh: 你也許覺得那不過是一張紙，但村公所拿到的經費，有很大一部分取決於人口數。
+    - es: Con esa cifra se decide también cuántos días viene la médica o si vale la pena mantener el autobús.
+      zh: 醫師一週來幾天、公車值不值得繼續開，也都是看這個數字決定的。
+    - es: Ahora mismo somos noventa y ocho, y nos han avisado de que, si en enero no llegamos a cien, el autobús dejará de pasar a diario.
+      zh: 我們目前是九十八人，而且已經接到通知：如果一月還不到一百人，公車就不會再天天來了。
+    - es: A ti no te afectará, porque tienes coche, pero Aurelio lo coge cada mañana para visitar a su mujer en la residencia.
+      zh: 你有車，不會受影響，可是奧雷利歐每天早上都要搭那班車去安養院看他太太。
+  - - es: Inés me ha contado por qué no lo has hecho todavía.
+      zh: 伊內絲跟我說了你為什麼到現在還沒辦。
+    - es: Yo pensaba que era para poder aparcar en tu antiguo barrio, pero dice que te da pena borrarte de la casa donde naciste.
+      zh: 我原本以為你是為了能在以前住的那一區停車，但她說，你是捨不得把名字從出生的那個家遷走。
+    - es: Lo entiendo, y nadie te pide que dejes de ser madrileño ni que cambies de equipo.
+      zh: 這我能理解，也沒有人要你從此不當馬德里人，或是改支持別的球隊。
+    - es: Piensa solo que Madrid tiene más de tres millones de habitantes y no creo que note la diferencia.
+      zh: 你只要想想，馬德里有三百多萬人，我不認為它會察覺有什麼不同。
+    - es: Aquí, en cambio, seríais la mayor subida de población desde que nacieron los gemelos del panadero.
+      zh: 在我們這裡，你們卻會是麵包師傅家的雙胞胎出生以來，最大的一次人口成長。
+  - - es: El trámite es gratuito y se hace en diez minutos.
+      zh: 手續免費，十分鐘就能辦好。
+    - es: Venid cualquier martes con vuestros documentos de identidad y el contrato de alquiler; de avisar a Madrid nos encargamos nosotros.
+      zh: 找個星期二，帶著你們的身分證件和租約過來就行；馬德里那邊由我們負責通知。
+    - es: Si encontráis el ayuntamiento cerrado, buscadme en el huerto, que llevo el sello en el bolsillo.
+      zh: 如果村公所沒開，就到菜園找我，印章在我口袋裡。
   - - es: Un abrazo,
-      zh: 祝好
+      zh: 給你一個擁抱，
     - es: Blanca
       zh: 布蘭卡
-explanation: Blanca 向朋友解釋缺席的原因，並敘述擔任選務人員的一天。西班牙每個投票桌由抽籤選出的三位公民負責，選票要裝進信封再投入票箱。內戰和佛朗哥獨裁期間，西班牙約有四十年沒有自由選舉，直到 1977 年才恢復，這就是老太太那句話的背景。
+explanation: 小村的村長 Blanca 寫信勸搬來三年的鄰居把居住登記遷過來。padrón 是西班牙各市鎮的居民名冊，作用類似台灣的戶籍；對人口外流的鄉村來說，多一個人或少一個人，都可能影響經費和公共服務。這封勸說信的順序是「指出問題、說明影響、回應對方的顧慮、交代做法」。
 learningPoints:
-  - "**tocarle** a alguien 加原形動詞，表示「輪到、被抽中做某事」：me tocó ser presidenta。"
-  - "選舉用語：**las elecciones**（選舉）、**el partido**（政黨）、**el voto**（選票）、**la urna**（票箱）、**votar por correo**（通訊投票）。"
-  - "**don / doña** 加名字是對長輩的尊稱：doña Pura。"
-  - "口語中，逗號後面的 **que** 可以用來說明理由：Yo llevo la carne, que ahora me hacen descuento。"
+  - "**padrón** 是市鎮的「居民名冊」，去辦理登記叫 empadronarse；在西班牙長住的外國人也要辦。"
+  - "**alcalde**、**alcaldesa** 是市鎮的首長，**ayuntamiento** 是他們辦公的機關，不論大城或小村都用這兩個字。"
+  - "**valer la pena** 是「值得」；**dar pena** 則是「令人難過、捨不得」。"
+  - "**trámite** 是「手續」；**encargarse de** 是「負責處理」。"
 grammarNotes:
-  - grammarId: reported-statements
-    note: 「me contestó que **había pasado** media vida sin elecciones libres y que **quería** ver…」：轉述時，原話的 he pasado 和 quiero 都往過去推一步。
-  - grammarId: periphrases-inchoative
-    note: 「**nos pusimos a contar**」：ponerse a 加原形動詞，表示「動手開始做」。
-  - grammarId: se-impersonal
-    note: 「**se elige** a la gente por sorteo」：不說明是誰來選，動詞固定用第三人稱單數。
+  - grammarId: periphrases-seguir-dejar
+    note: 「**seguís viviendo** en Madrid」表示狀態仍然持續；「el autobús **dejará de pasar** a diario」表示不再繼續。
+  - grammarId: conditional-si-future
+    note: 「**si** en enero no **llegamos** a cien, el autobús **dejará** de pasar」：si 子句用現在式，結果用簡單未來式。
+  - grammarId: subjunctive-influence
+    note: 「nadie te **pide que dejes** de ser madrileño ni **que cambies** de equipo」：pedir que 後面的動詞用虛擬式。
 questions:
   - id: b1-text-19-q1
-    prompt: Al saber que tenía que estar en la mesa electoral, Blanca…
-    answer: buscó un motivo para no ir.
+    prompt: ¿Qué ocurrirá si el pueblo no aumenta su número de habitantes?
+    answer: Habrá menos transporte público.
     distractors:
-      - dijo que se encontraba enferma.
-      - cambió la fecha de su boda.
-    evidence: me leí entera la lista de excusas oficiales
-    explanation: 她把可以免除義務的理由全看了一遍，可見想找理由不去。生病和結婚都是她「不符合」的理由，她沒有裝病，也沒有婚禮要改期。
+      - Cerrará la residencia de mayores.
+      - Subirá el precio de los alquileres.
+    evidence: si en enero no llegamos a cien, el autobús dejará de pasar a diario
+    explanation: 人口不到一百人，公車就不再每天行駛。安養院是 Aurelio 搭車要去的地方，信裡沒有說它會關閉；租約只是辦手續要帶的文件。
   - id: b1-text-19-q2
-    prompt: ¿Por qué fue doña Pura al colegio en persona?
-    answer: Valoraba un derecho que antes no tenía.
+    prompt: Según Inés, ¿por qué no ha hecho Gerardo el trámite todavía?
+    answer: Porque se siente unido a su primer hogar.
     distractors:
-      - No sabía cómo pedir el voto por correo.
-      - Quería aprovechar para ver a sus vecinos.
-    evidence: había pasado media vida sin elecciones libres y que quería ver caer su sobre en la urna
-    explanation: 她有半輩子不能自由投票，所以格外珍惜，要親眼看選票入箱。她沒說不會申請通訊投票，也不是為了見鄰居。
+      - Porque quiere seguir aparcando en Madrid.
+      - Porque piensa marcharse pronto del pueblo.
+    evidence: dice que te da pena borrarte de la casa donde naciste
+    explanation: Inés 說他捨不得把名字從出生的家遷走，是感情上的理由。停車是 Blanca 原先的猜測；信裡沒有說他打算搬離村子。
   - id: b1-text-19-q3
-    prompt: ¿Por qué terminaron tan tarde?
-    answer: Porque los números no coincidían.
+    prompt: ¿Qué tiene que hacer la familia de Gerardo?
+    answer: Presentar unos papeles en el pueblo.
     distractors:
-      - Porque una persona votó dos veces.
-      - Porque seguía llegando gente a votar.
-    evidence: Nos faltaba un voto, así que tuvimos que repetirlo todo tres veces
-    explanation: 票數少了一張，對不起來，只好重算。原因是兩個信封黏在一起，不是有人投了兩次；投票在八點就結束了。
+      - Comunicar antes el cambio en Madrid.
+      - Pagar una pequeña cantidad un martes.
+    evidence: Venid cualquier martes con vuestros documentos de identidad y el contrato de alquiler
+    explanation: 他們只要帶證件和租約到村公所就好。馬德里那邊由村公所負責通知，而且手續是免費的。

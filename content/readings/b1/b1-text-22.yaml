@@ -2,88 +2,84 @@ id: b1-text-22
 level: B1
 type: email
 topic: relationships
-titleEs: Yo no me he divorciado de ti
-titleZh: 我可沒有跟你離婚
+titleEs: Los abuelos cierran los jueves
+titleZh: 爺爺奶奶週四公休
 paragraphs:
-  - - es: "Querido Marcos:"
-      zh: 親愛的馬可仕：
-  - - es: Te extrañará recibir un correo de tu suegro, o de tu exsuegro, que no sé muy bien qué soy ahora.
-      zh: 收到岳父的信，你大概很意外吧；或者該說前岳父，我也搞不清楚自己現在算什麼。
-    - es: El sábado te vi en el paseo de la Independencia, y sé que tú también me viste, porque nadie mira con tanto interés un escaparate vacío.
-      zh: 星期六我在獨立大道看到你了，我知道你也看到了我，因為沒有人會對一個空櫥窗看得那麼起勁。
-    - es: No te preocupes, que yo hice lo mismo con un quiosco.
-      zh: 別放在心上，我也對著一個書報攤做了同樣的事。
-  - - es: Hace ocho meses que Elena y tú os separasteis.
-      zh: 你和艾蓮娜分開已經八個月了。
-    - es: No te escribo para preguntarte qué pasó ni para que volváis, porque eso es asunto vuestro y os veo a los dos más tranquilos.
-      zh: 我寫信不是要問你發生了什麼事，也不是要你們復合，那是你們自己的事，而且我看你們倆現在都平靜多了。
-    - es: Repartisteis los muebles, los libros y hasta los amigos sin una sola discusión.
-      zh: 家具、書，甚至連朋友，你們都分得清清楚楚，一次架也沒吵。
-    - es: Pero nadie pensó en qué hacer conmigo.
-      zh: 可是沒有人想過該拿我怎麼辦。
-  - - es: Reconozco que, cuando te conocí, no me caíste nada bien.
-      zh: 我承認，剛認識你的時候，我一點也不喜歡你。
-    - es: Hablabas demasiado y le echabas hielo al vino.
-      zh: 你話太多，還在葡萄酒裡加冰塊。
-    - es: Cambié de opinión el invierno en que murió mi mujer, cuando empezaste a aparecer todos los jueves con la excusa de aprender a jugar al guiñote.
-      zh: 我太太過世的那年冬天，我才改變了看法；那時你每個星期四都跑來，藉口說要學打吉紐特牌。
-    - es: Años después me enteré de que habías sido campeón de tu facultad.
-      zh: 好幾年後我才知道，你念大學時就拿過學院的冠軍。
-    - es: Nunca te di las gracias, así que te las doy ahora.
-      zh: 我從來沒向你道過謝，所以現在補上。
-  - - es: El caso es que el día doce empieza el torneo del barrio y no tengo pareja.
-      zh: 是這樣的，社區的牌賽十二號開打，而我沒有搭檔。
-    - es: He probado con mi cuñado, pero se duerme entre carta y carta.
-      zh: 我找我的小舅子試過，可是他出完一張牌，還沒輪到下一張就睡著了。
-    - es: Por supuesto, antes de escribirte lo he hablado con Elena, que para mí siempre será la primera.
-      zh: 當然，寫信給你之前，我已經和艾蓮娜談過了，她在我心裡永遠排第一。
-    - es: Dice que no le molesta que nos veamos, que somos un par de tontos y que le devuelvas la escalera.
-      zh: 她說不介意我們見面，說我們是一對傻瓜，還叫你把梯子還給她。
-  - - es: Si prefieres no venir, lo entenderé.
-      zh: 如果你不想來，我能理解。
-    - es: Si te apetece, estaré el jueves a las seis en el bar de siempre.
-      zh: 如果你願意，星期四六點我會在老地方那間酒吧。
-    - es: En Zaragoza hay muchos jugadores, pero yo solo echo de menos a uno.
-      zh: 薩拉戈薩會打牌的人很多，但我想念的只有一個。
-  - - es: Un abrazo,
-      zh: 祝好
-    - es: Andrés
-      zh: 安德烈斯
-explanation: 女兒離婚後，Andrés 寫信給前女婿，想找回兩人的交情。guiñote 是亞拉岡地區很盛行的紙牌遊戲，通常兩人一組對打。這位長輩不習慣直接表達感情，許多意思藏在細節裡，例如空櫥窗和「學院冠軍」，需要讀者自己推論。
+  - - es: "Queridos hijos:"
+      zh: 親愛的孩子們：
+  - - es: No os asustéis, que no estamos enfermos.
+      zh: 別緊張，我們沒有生病。
+    - es: Os escribo porque en las comidas del domingo es imposible terminar una frase.
+      zh: 我用寫的，是因為星期天聚餐時根本沒辦法把一句話說完。
+  - - es: Vuestra madre y yo llevamos siete años cuidando de los nietos, y lo hacemos encantados.
+      zh: 我和你們的媽媽帶孫子已經七年了，而且帶得很開心。
+    - es: Ella se va a las siete y media a casa de Marcos para quedarse con el bebé, mientras que yo recojo a las niñas de Elena, les doy la comida y las llevo a natación.
+      zh: 她七點半就出門到馬可斯家顧寶寶，我則去接艾蓮娜的女兒，弄午飯給她們吃，再送她們去上游泳課。
+    - es: Por la noche estamos cansadísimos y nos dormimos delante de la tele.
+      zh: 到了晚上，我們都累壞了，坐在電視機前就睡著。
+  - - es: Pues bien, el martes pasado estaba esperando en un semáforo cuando vi en la otra acera a una señora muy guapa con un carrito.
+      zh: 話說上星期二，我在等紅綠燈的時候，看到對面人行道上有一位很漂亮的女士推著嬰兒車。
+    - es: Tardé unos segundos en darme cuenta de que era mi mujer.
+      zh: 我過了好幾秒才發現，那是我太太。
+    - es: Se había cortado el pelo hacía una semana y yo ni lo había notado.
+      zh: 她一個星期前就剪了頭髮，我竟然完全沒注意到。
+    - es: Nos saludamos con la mano, como dos conductores de autobús, y cada uno siguió su ruta.
+      zh: 我們像兩個公車司機那樣互相揮了揮手，然後各自繼續跑自己的路線。
+    - es: Esa noche le confesé que la echaba de menos, y resultó que a ella le pasaba lo mismo.
+      zh: 那天晚上我向她坦白說我很想她，沒想到她也有同樣的感覺。
+  - - es: Así que, a partir del mes que viene, los jueves no contéis con nosotros.
+      zh: 所以從下個月起，星期四請別指望我們。
+    - es: No os echamos la culpa de nada, porque siempre nos habéis preguntado si podíamos y siempre hemos contestado que sí.
+      zh: 我們一點也不怪你們，因為你們每次都先問我們行不行，而我們每次都說可以。
+    - es: Sabemos que vuestros horarios son difíciles y que pagar a alguien cuesta mucho.
+      zh: 我們知道你們的上班時間很難配合，請人帶又很花錢。
+    - es: Quizá podáis ayudaros el uno al otro, ya que vivís a tres calles y últimamente solo os veis en nuestro salón.
+      zh: 也許你們可以互相幫忙，畢竟兩家只隔三條街，最近卻只有在我們家客廳才見得到面。
+    - es: Si un niño tiene fiebre, iremos, por supuesto; un disfraz sin terminar no se considera una urgencia.
+      zh: 孩子要是發燒，我們當然會過去；至於表演服還沒做好，那不算緊急狀況。
+  - - es: El primer jueves voy a llevarla a comer junto al Ebro, al restaurante donde nos hicimos novios.
+      zh: 第一個星期四，我要帶她到厄波羅河畔吃飯，就是我們當年定情的那家餐廳。
+    - es: No se lo digáis, que cree que vamos a mirar lavadoras.
+      zh: 你們可別告訴她，她以為我們是要去看洗衣機。
+  - - es: Os quiere,
+      zh: 愛你們的
+    - es: Papá
+      zh: 爸爸
+explanation: 一位爺爺寫信給兒女，宣布他和太太每週要休假一天。和台灣一樣，西班牙許多雙薪家庭都靠祖父母接送、照顧孩子。他沒有一開頭就提出要求，而是先說一件小事，讓兒女自己體會；閱讀時要分辨真正的理由是體力、金錢，還是夫妻之間的感情。
 learningPoints:
-  - "姻親稱謂：**suegro**（岳父、公公）、yerno（女婿）、**cuñado**（配偶的兄弟，或姊妹的丈夫）；表示「前任」的 ex- 要和名詞連寫。"
-  - "**caer bien / mal** a alguien 表示「給某人的印象好／不好」，句型和 gustar 相同，但不帶愛慕的意思。"
-  - "**la pareja** 除了「伴侶」，也指打牌、跳舞或比賽的「搭檔」。"
-  - "**El caso es que…** 用來轉入正題；**echar de menos** 是「想念」。"
+  - "**echar de menos** 是「想念」；**echar la culpa** 則是「怪罪」。"
+  - "**contar con alguien** 是「指望某人、把某人算進來」。"
+  - "**darse cuenta de** 是「發覺」；**resultó que** 用來帶出意想不到的結果。"
+  - "命令式後面的 **que** 常用來補充理由，相當於口語的「因為」：No os asustéis, que no estamos enfermos。"
 grammarNotes:
-  - grammarId: reported-requests
-    note: 「Dice… que **somos** un par de tontos y que le **devuelvas** la escalera」：同一個 dice que，轉述看法用陳述式，轉達要求用虛擬式。
-  - grammarId: subjunctive-emotion
-    note: 「no le molesta que **nos veamos**」：molestar que 表達感受，後面接虛擬式。
-  - grammarId: preterite-vs-imperfect-stative
-    note: 「cuando te **conocí**」：conocer 用簡單過去式，指「初次認識」的那一刻。
+  - grammarId: se-reciprocal
+    note: 「**Nos saludamos** con la mano」「**ayudaros el uno al otro**」：複數的反身代名詞可以表示「互相」，加上 el uno al otro 意思更明確。
+  - grammarId: imperative-negative
+    note: 「**no contéis** con nosotros」「**No se lo digáis**」：否定命令式用虛擬式現在式，代名詞放在動詞前面。
+  - grammarId: past-progressive
+    note: 「**estaba esperando** en un semáforo cuando vi」：estaba 加現在分詞交代正在進行的事，簡單過去式 vi 則是當下發生的事件。
 questions:
   - id: b1-text-22-q1
-    prompt: ¿Qué pasó el sábado?
-    answer: Los dos evitaron saludarse.
+    prompt: ¿Qué comprendió el padre después de lo que pasó en el semáforo?
+    answer: Que apenas pasaba tiempo con su mujer.
     distractors:
-      - Marcos no reconoció a Andrés.
-      - Los dos discutieron en la calle.
-    evidence: No te preocupes, que yo hice lo mismo con un quiosco.
-    explanation: 一個盯著空櫥窗，一個盯著書報攤，兩人都假裝沒看到對方。Andrés 很確定 Marcos 看到他了；他們沒有交談，更沒有吵架。
+      - Que empezaba a tener problemas de vista.
+      - Que ya no disfrutaba con sus nietos.
+    evidence: Esa noche le confesé que la echaba de menos
+    explanation: 他連太太剪了頭髮都沒發現，這才明白兩人幾乎沒有相處的時間。一時沒認出她和視力無關；他也說帶孫子帶得很開心。
   - id: b1-text-22-q2
-    prompt: ¿Para qué iba Marcos en realidad a ver a Andrés los jueves?
-    answer: Para acompañarlo en un momento difícil.
+    prompt: ¿Qué solución les propone a sus hijos para los jueves?
+    answer: Que se organicen entre los dos hermanos.
     distractors:
-      - Para aprender un nuevo juego de cartas.
-      - Para preparar un torneo de la universidad.
-    evidence: Años después me enteré de que habías sido campeón de tu facultad.
-    explanation: Marcos 早就是冠軍，學打牌只是藉口，真正的目的是陪伴剛喪妻的岳父。學院的比賽是更早以前的事，不需要準備。
+      - Que contraten a una persona de confianza.
+      - Que pidan otro horario en el trabajo.
+    evidence: Quizá podáis ayudaros el uno al otro
+    explanation: 他建議住得很近的兩個孩子互相支援。請人很貴、上班時間難配合，都是他表示體諒的話，不是他的提議。
   - id: b1-text-22-q3
-    prompt: ¿Qué piensa Elena del plan de su padre?
-    answer: No tiene nada en contra.
+    prompt: ¿Qué les pide al final del correo?
+    answer: Que guarden un secreto.
     distractors:
-      - Le parece demasiado pronto.
-      - Le gustaría participar también.
-    evidence: Dice que no le molesta que nos veamos
-    explanation: Elena 說不介意他們見面，也就是不反對。她沒嫌太早，也沒說想參加，唯一的要求是把梯子還她。
+      - Que reserven una mesa.
+      - Que elijan una lavadora.
+    evidence: No se lo digáis, que cree que vamos a mirar lavadoras.
+    explanation: 去餐廳是給太太的驚喜，所以他請兒女別說出去。他沒有請他們訂位；看洗衣機只是瞞著太太的藉口。

@@ -2,80 +2,79 @@ id: b1-text-24
 level: B1
 type: article
 topic: character
-titleEs: Toda optimista necesita una pesimista
-titleZh: 每個樂觀的人都需要一個悲觀的人
+titleEs: Una tímida con silbato
+titleZh: 帶著哨子的害羞女孩
 paragraphs:
-  - - es: Cuando Mónica Pons ve una nube, piensa que dará una sombra agradable.
-      zh: 莫妮卡．龐斯看到一朵雲，想的是待會兒有舒服的陰涼處了。
-    - es: Cuando la ve Yolanda Sintes, cuenta los chalecos salvavidas.
-      zh: 尤蘭達．辛特斯看到同一朵雲，則會開始清點救生衣。
-    - es: Las dos llevan quince años paseando turistas en barco por la costa de Menorca, y en el puerto nadie entiende cómo se aguantan.
-      zh: 兩人開船載遊客遊覽梅諾卡島海岸已經十五年，港口裡沒有人明白她們怎麼受得了彼此。
-  - - es: Mónica es abierta, impulsiva y bastante despistada.
-      zh: 莫妮卡開朗、衝動，而且相當迷糊。
-    - es: Compró el barco en una tarde, antes de tener el permiso para llevarlo.
-      zh: 她一個下午就把船買了下來，那時連開船的執照都還沒有。
-    - es: Yolanda, en cambio, es reservada, prudente y tan desconfiada que consulta tres previsiones del tiempo y siempre se queda con la peor.
-      zh: 尤蘭達則內斂、謹慎，而且疑心很重，氣象預報要查三家，然後相信最糟的那一家。
-    - es: «Acepté trabajar con ella porque estaba segura de que sola se iba a hundir», explica muy seria.
-      zh: 她一臉嚴肅地解釋：「我答應和她一起做，是因為我確定她一個人一定會沉船。」
-  - - es: Los primeros años discutían a diario, ya que cada una intentaba cambiar a la otra.
-      zh: 頭幾年她們天天吵架，因為兩人都想改變對方。
-    - es: Mónica incluso le regaló a su socia un curso de pensamiento positivo.
-      zh: 莫妮卡甚至送了合夥人一套正向思考課程。
-    - es: Yolanda fue a una sola clase y volvió preocupada porque el local no tenía salida de emergencia.
-      zh: 尤蘭達只上了一堂，回來時憂心忡忡，因為那個場地沒有緊急出口。
-  - - es: Todo cambió un día de agosto, cuando el motor se paró lejos de la costa con doce pasajeros a bordo.
-      zh: 八月的某一天，一切都變了：引擎在離岸很遠的地方熄火，船上還有十二名乘客。
-    - es: Yolanda, que llevaba años imaginando esa avería, tenía guardada la pieza necesaria y la cambió en cuarenta minutos.
-      zh: 這種故障尤蘭達已經想像了好幾年，需要的零件她早就備著，四十分鐘就換好了。
-    - es: Mientras tanto, Mónica organizó un concurso de canciones, y lo hizo con tanta alegría que nadie sintió miedo.
-      zh: 同一時間，莫妮卡辦起了歌唱比賽，氣氛歡樂到沒有一個人覺得害怕。
-    - es: De hecho, varios clientes escribieron después que la «parada sorpresa» había sido su momento favorito de la excursión.
-      zh: 事實上，好幾位客人事後還留言說，那段「驚喜停留」是整趟行程中他們最喜歡的時刻。
-  - - es: «Ese día entendí que yo puedo vivir tranquila porque ella se preocupa por las dos», reconoce Mónica.
-      zh: 莫妮卡承認：「那天我才明白，我能過得這麼安心，是因為她把我們兩人份的心都操了。」
-    - es: Desde entonces se reparten el trabajo según su forma de ser, de modo que una se ocupa de los clientes y la otra, de la seguridad y las cuentas.
-      zh: 從此她們依照個性分工，一個負責招呼客人，另一個負責安全和帳目。
-  - - es: Al preguntarles por el futuro, Mónica asegura que seguirán juntas otros quince años.
-      zh: 問到未來，莫妮卡很有把握地說，她們還會再合作十五年。
-    - es: «Eso me temo», dice Yolanda, y casi sonríe.
-      zh: 「恐怕是這樣沒錯。」尤蘭達說著，差一點露出笑容。
-explanation: 這篇人物報導描寫兩位個性相反的合夥人，如何從想改變對方，變成懂得互補。文中每提到一種個性，幾乎都緊接著一個具體的例子；遇到不認識的形容詞時，可以從例子推測意思。
+  - - es: Si en un bar le traen un té en lugar del café que ha pedido, Yolanda Sintes se lo bebe y da las gracias.
+      zh: 在咖啡館點了咖啡，送來的卻是茶，尤蘭達．辛特斯會把它喝掉，還跟人家道謝。
+    - es: A sus veinticuatro años, ensaya las llamadas antes de marcar y se pone roja cuando le cantan «Cumpleaños feliz».
+      zh: 她二十四歲了，打電話前還要先演練，別人對她唱生日快樂歌，她就滿臉通紅。
+    - es: Sin embargo, cada domingo da órdenes a veintidós futbolistas, porque es una de las árbitras más respetadas de Menorca.
+      zh: 然而每個星期天，她都對二十二名足球員發號施令，因為她是梅諾卡島最受敬重的裁判之一。
+  - - es: Empezó a los diecisiete, cuando buscaba un trabajo de fin de semana.
+      zh: 她是十七歲時入行的，當時她正在找週末的打工。
+    - es: «Podía ser camarera o árbitra, y pensé que con un silbato no tendría que hablar», recuerda.
+      zh: 「我可以當服務生，也可以當裁判，我心想有了哨子就不必開口了。」她回憶道。
+    - es: En su primer partido pitaba tan bajo que los jugadores no se paraban, y le pidió perdón a un chico después de expulsarlo.
+      zh: 第一場比賽，她的哨音小到球員都沒停下來；把一個男孩罰下場之後，她還向對方道歉。
+    - es: Durante unos meses intentó imitar a los compañeros más autoritarios, pero nadie se lo creía, y estuvo a punto de dejarlo.
+      zh: 有幾個月，她試著模仿最強勢的同行，可是沒有人買帳，她差一點就放棄了。
+  - - es: Todo cambió el día en que un entrenador se puso a gritarle y ella, que se había quedado sin fuerzas, le contestó con su voz de siempre.
+      zh: 轉機出現在某一天：一位教練對她大吼起來，已經沒有力氣的她，用自己平常的音量回了話。
+    - es: El hombre tuvo que callarse y acercarse para oírla.
+      zh: 那個人為了聽清楚，只好閉上嘴、靠過來。
+    - es: «Descubrí que es dificilísimo discutir con alguien que habla bajito», explica.
+      zh: 「我發現，要跟一個輕聲細語的人吵架非常困難。」她解釋。
+    - es: Los jugadores destacan, además, que es observadora, que nunca pierde la calma y que no es nada orgullosa, pues reconoce sus errores.
+      zh: 球員們還特別提到，她觀察入微，從不慌亂，而且一點也不高傲，錯了就會承認。
+    - es: «A algunos árbitros les encanta ser los protagonistas», comenta un veterano.
+      zh: 「有些裁判很愛當主角。」一位老將說。
+    - es: «Ella, en cambio, solo quiere que nadie la mire, y por eso nos deja jugar».
+      zh: 「她卻只希望沒有人看她，所以會讓我們好好踢球。」
+  - - es: A Yolanda le molesta que le pregunten cómo ha superado la timidez.
+      zh: 尤蘭達不喜歡別人問她是怎麼克服害羞的。
+    - es: No cree que sea una enfermedad y asegura que sigue siendo la misma, aunque ahora sabe que se puede tener vergüenza y carácter a la vez.
+      zh: 她不認為害羞是一種病，也強調自己還是老樣子，只是現在她知道，一個人可以既怕生又有魄力。
+    - es: Al terminar la entrevista, el camarero nos cobra dos euros de más.
+      zh: 訪問結束時，服務生多收了我們兩歐元。
+    - es: "Ella lo ve antes que nadie, me enseña la cuenta y susurra: «Díselo tú, que hoy no he traído el silbato»."
+      zh: 她比誰都先發現，把帳單拿給我看，小聲說：「你去跟他說，我今天沒帶哨子。」
+explanation: 這篇人物報導用反差開場：生活中極度害羞的人，在球場上卻是受人敬重的裁判。文章依「現況、起步、轉機、體悟」展開，重點不是她改變了個性，而是她找到了適合自己個性的做法。結尾回到咖啡館的場景，和第一句互相呼應。
 learningPoints:
-  - "描述個性：**abierto**（開朗）、**reservado**（內斂）、**despistado**（迷糊）、**prudente**（謹慎）、**desconfiado**（多疑）。"
-  - "**forma de ser** 就是「個性、為人」，意思和 carácter 相近。"
-  - "**aguantar a** alguien 是「忍受某人」：No lo aguanto（我受不了他）。"
-  - "**de hecho** 用來補上更有力的事實；**Eso me temo** 是「恐怕如此」。"
+  - "**tímido** 是「害羞的」，名詞是 **timidez**；**ponerse rojo** 是「臉紅」。"
+  - "**tener carácter** 不只是「有個性」，更是指有主見、有魄力。"
+  - "**orgulloso** 搭配 ser 常指「高傲、不肯認錯」，搭配 estar 則是「感到驕傲」。"
+  - "**perder la calma** 是「失去冷靜」；**no es nada** 加形容詞，表示「一點也不……」。"
+  - "**cobrar de más** 是「多收錢」。"
 grammarNotes:
-  - grammarId: connectors-contrast
-    note: 「Yolanda, **en cambio**, es reservada」：en cambio 常插在主詞後面，前後加逗號，用來對比兩個人。
-  - grammarId: se-reciprocal
-    note: 「nadie entiende cómo **se aguantan**」：se 表示兩人「互相」忍受。
-  - grammarId: preterite-vs-imperfect-narration
-    note: 「Los primeros años **discutían** a diario」是反覆發生的情況；「Todo **cambió** un día de agosto」是推動故事的單一事件。
+  - grammarId: periphrases-inchoative
+    note: 「**estuvo a punto de** dejarlo」是差一點就發生；「**se puso a** gritarle」是突然開始做某件事。
+  - grammarId: subjunctive-emotion
+    note: 「**le molesta que** le **pregunten**」：表達感受的動詞後面，que 子句用虛擬式。
+  - grammarId: subjunctive-negated-opinion
+    note: 「**No cree que sea** una enfermedad y asegura que **sigue** siendo la misma」：否定的看法用虛擬式，肯定的陳述用陳述式。
 questions:
   - id: b1-text-24-q1
-    prompt: ¿Por qué empezó Yolanda a trabajar con Mónica?
-    answer: No la veía capaz de hacerlo sin ayuda.
+    prompt: ¿Por qué decidió Yolanda hacerse árbitra?
+    answer: Creía que así evitaría conversar con la gente.
     distractors:
-      - Quería aprender a ser más positiva.
-      - Estaba segura de que era un buen negocio.
-    evidence: estaba segura de que sola se iba a hundir
-    explanation: 她認定 Mónica 一個人做一定會完蛋。正向思考課程是 Mónica 後來送的，不是她想學；她對這門生意也沒那麼樂觀。
+      - Quería aprender a ser una persona más abierta.
+      - No había conseguido trabajo de camarera.
+    evidence: pensé que con un silbato no tendría que hablar
+    explanation: 她以為當裁判只要吹哨子，不必和人說話。她並不是為了改變個性；服務生是她當時可以選、卻沒有選的工作。
   - id: b1-text-24-q2
-    prompt: ¿Cómo vivieron los pasajeros la avería?
-    answer: Como una parte divertida del viaje.
+    prompt: ¿Qué aprendió el día en que le gritó un entrenador?
+    answer: Que su manera natural de hablar frenaba las discusiones.
     distractors:
-      - Como una espera larga y aburrida.
-      - Como un momento de mucho peligro.
-    evidence: la «parada sorpresa» había sido su momento favorito de la excursión
-    explanation: 乘客忙著唱歌，有人還說那是整趟行程最喜歡的一段，可見並不無聊；文中也明說沒有人害怕。
+      - Que debía comportarse como sus compañeros más duros.
+      - Que era mejor alejarse sin responder a ninguna protesta.
+    evidence: es dificilísimo discutir con alguien que habla bajito
+    explanation: 她用平常的小音量回話，對方反而吵不下去。模仿強勢的同行是她之前失敗的做法；那天她有回答，並沒有走開。
   - id: b1-text-24-q3
-    prompt: Desde aquel día de agosto, las dos socias…
-    answer: aprovechan sus diferencias.
+    prompt: ¿Qué opina hoy Yolanda de su timidez?
+    answer: Que forma parte de ella y no necesita curarse.
     distractors:
-      - tienen un carácter parecido.
-      - hacen juntas todas las tareas.
-    evidence: se reparten el trabajo según su forma de ser
-    explanation: 她們依個性分工，把彼此的不同變成優勢，而不是每件事都一起做。從結尾的對話看得出，兩人的個性並沒有變得相像。
+      - Que ha desaparecido por completo con el fútbol.
+      - Que le impide hacer bien su trabajo en el campo.
+    evidence: No cree que sea una enfermedad y asegura que sigue siendo la misma
+    explanation: 她認為害羞不是病，自己也沒有變。從她不敢向服務生開口，就知道害羞並沒有消失；但她在球場上很受敬重，工作不受影響。

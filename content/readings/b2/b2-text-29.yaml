@@ -2,85 +2,89 @@ id: b2-text-29
 level: B2
 type: email
 topic: leisure
-titleEs: Por favor, no me subas de nivel
-titleZh: 拜託，別讓我升級
+titleEs: Dictamen sobre una partida sin terminar
+titleZh: 一盤未完棋局的裁決書
 paragraphs:
-  - - es: "Hola, Fátima:"
-      zh: 嗨，法蒂瑪：
-  - - es: Ayer, cuando me anunciaste delante de todos que me pasabas al equipo de competición, me quedé tan cortado que solo supe darte las gracias.
-      zh: 昨天你當著大家的面宣布要把我調到競賽隊，我一時愣住，只說得出謝謝。
-    - es: Lo he consultado con la almohada y, aunque te parezca un desagradecido, quiero pedirte que me dejes seguir remando con los principiantes, por cuarto año consecutivo.
-      zh: 我想了一個晚上，就算你會覺得我不知好歹，我還是想請你讓我連續第四年留在初學者這一組划船。
-  - - es: No es que me asusten los madrugones ni que me duela nada; es que me conozco.
-      zh: 不是我怕早起，也不是哪裡痛；而是我太了解自己了。
-    - es: Empecé a correr para despejarme y, al cabo de un año, pesaba los macarrones y me ponía de mal humor si el reloj marcaba tres segundos de más.
-      zh: 我當初跑步是為了讓腦袋放空，一年後卻連通心麵都要秤重，手錶上多個三秒就心情不好。
-    - es: Luego me dio por la fotografía, alguien comentó que podría sacarle dinero y terminé haciendo bodas todos los sábados.
-      zh: 後來我迷上攝影，有人說我可以靠它賺錢，結果我每個星期六都在拍婚禮。
-    - es: Las zapatillas y la cámara están hoy en el trastero, y no puedo ni verlas.
-      zh: 如今跑鞋和相機都在儲藏室，我連看都不想看到它們。
-    - es: Tengo un talento especial para convertir cualquier placer en una segunda jornada laboral.
-      zh: 我有一種特殊的天分，能把任何樂趣都變成第二份工作。
-  - - es: Con el remo, de momento, no me ha pasado.
-      zh: 到目前為止，划船還沒有變成這樣。
-    - es: En nuestro bote van dos jubiladas que no paran de hablar, un dentista que todavía confunde babor con estribor y un chaval que suelta el remo cada vez que ve un pájaro raro.
-      zh: 我們船上有兩位聊個不停的退休阿姨、一位到現在還分不清左舷右舷的牙醫，還有一個每次看到稀奇的鳥就放開槳的小夥子。
-    - es: Nos han llegado a adelantar señores que paseaban por la orilla.
-      zh: 我們甚至被在岸邊散步的老先生超越過。
-    - es: Pero, cuando bajamos por la ría y Bilbao empieza a encender las luces, me doy cuenta de que llevo una hora sin querer mejorar en nada, y esa sensación no la cambio por ninguna medalla.
-      zh: 可是，當我們沿著河口水道往下划，畢爾包的燈火一盞盞亮起，我會發現自己已經整整一小時沒想過要在哪方面進步，而這種感覺，拿什麼獎牌來我都不換。
-  - - es: Sé que te falta gente para la regata de junio y no quisiera dejarte tirada.
-      zh: 我知道你六月的比賽缺人，我也不想丟下你不管。
-    - es: Cuenta conmigo para conducir la furgoneta, cargar el material o preparar los bocadillos, con tal de que no haya un cronómetro de por medio.
-      zh: 開廂型車、搬器材、準備三明治都可以找我，只要別扯上碼錶就好。
-    - es: En cuanto a mi plaza, yo que tú se la ofrecería a Maite, la chica que se sienta detrás de mí.
-      zh: 至於我的名額，我要是你，就會給坐在我後面的那個女生麥黛。
-    - es: Se muere de ganas, pero jamás se atreverá a pedírtelo.
-      zh: 她想參加想得不得了，卻絕對不敢向你開口。
-  - - es: Tómate esto como un elogio, porque lo es.
-      zh: 請把這封信當成讚美，因為它的確是。
-    - es: He tenido varios entrenadores que me hicieron ganar, y tú eres la primera que consigue que no lo deje.
-      zh: 我遇過好幾位讓我贏得比賽的教練，而你是第一位讓我沒有半途放棄的。
-  - - es: Un abrazo, y hasta el jueves,
-      zh: 給你一個擁抱，星期四見
-    - es: Diego
-      zh: 迪亞哥
-explanation: 迪亞哥寫信婉拒划船教練的提拔，因為他想保住一項「不必進步」的嗜好。這封信示範了如何得體地拒絕熟人：先表明決定，再解釋原因，接著提出替代方案，最後肯定對方。划船是巴斯克地區的傳統運動，畢爾包的 ría（受潮汐影響的河口水道）上常能看到練習的船隊。
+  - - es: "Estimado Diego:"
+      zh: 迪亞哥先生您好：
+  - - es: En los veinte años que llevo al frente de este club de juegos de mesa, nunca me habían consultado sobre una partida suspendida desde Nochebuena.
+      zh: 我主持這個桌遊社二十年，還是第一次有人拿一盤從平安夜中斷至今的棋來問我。
+    - es: Me impresiona que el tablero siga intacto en el comedor de su suegra y que la familia lleve tres meses comiendo en la cocina con tal de no mover una ficha.
+      zh: 棋盤到現在還原封不動地擺在您岳母家的飯廳，全家人為了不動到任何一顆棋子，寧可在廚房吃三個月的飯，實在令我佩服。
+  - - es: Resumo los hechos.
+      zh: 我先整理事實經過。
+    - es: Doña Fátima había formado una barrera que le cerraba a usted el paso, sacó un seis y se negó a abrirla, alegando que en su casa jamás se había hecho tal cosa.
+      zh: 法蒂瑪女士用兩顆棋子築起路障，擋住了您的去路；她擲出六點，卻拒絕拆開路障，理由是她家從來沒有這種規矩。
+    - es: Usted buscó las reglas en el móvil, las leyó en voz alta y pronunció la palabra «tramposa».
+      zh: 您用手機查了規則，大聲唸出來，還說出了「作弊」兩個字。
+    - es: Ahora me pide un certificado que le dé la razón, a ser posible con sello.
+      zh: 現在您要我開一張證明，確認您是對的，最好還蓋上印章。
+  - - es: Pues bien, si hubieran jugado en uno de nuestros torneos, ella habría tenido que abrir la barrera.
+      zh: 這麼說吧，假如兩位是在本社的比賽中對弈，她的確必須拆開路障。
+    - es: Ahora bien, casi nadie aprende un juego tradicional leyendo las instrucciones.
+      zh: 不過，幾乎沒有人是看說明書學會傳統遊戲的。
+    - es: Se aprende de una abuela, que a su vez lo aprendió de la suya, y cada familia va añadiendo normas para que el pequeño no llore o para que la tarde dure un poco más.
+      zh: 大家都是跟奶奶學的，奶奶又是跟她的奶奶學的；每個家庭還會陸續加上自己的規矩，好讓老么不哭，或是讓午後時光再長一點。
+    - es: Yo misma descubrí a los treinta años que soplar el dado no daba derecho a repetir la tirada.
+      zh: 我自己就是到了三十歲才發現，對骰子吹一口氣並不能換來重擲的機會。
+    - es: Hacer trampas no consiste en seguir una regla extraña, sino en cambiarla según convenga, y usted admite que, esa misma noche, su suegra le había permitido mantener una barrera en idénticas circunstancias.
+      zh: 所謂作弊，並不是遵守一條奇怪的規則，而是看怎麼有利就怎麼改；而您自己也承認，當天晚上在一模一樣的情況下，岳母曾讓您保留路障。
+    - es: No me consta que entonces sintiera usted la necesidad de consultar el móvil.
+      zh: 就我所知，那時候您並不覺得有必要查手機。
+  - - es: Por lo tanto, lamento comunicarle que no habrá certificado.
+      zh: 因此，很遺憾地通知您，這張證明我不會開。
+    - es: Permítame, a cambio, una observación.
+      zh: 不過，請容我提出一點觀察。
+    - es: Cuenta usted, dolido, que durante los primeros años ella era amabilísima y nunca le comía una ficha, mientras que ahora lo persigue por el tablero con la misma crueldad que a sus hijos.
+      zh: 您委屈地提到，頭幾年她客氣得不得了，從來不吃您的棋子，現在卻滿棋盤追殺您，跟對付自己的孩子一樣毫不留情。
+    - es: Yo que usted, no me quejaría, porque solo se deja ganar a las visitas.
+      zh: 換作是我，就不會抱怨，因為只有對客人才需要放水。
+  - - es: Preséntese el domingo con unos pasteles, retire lo dicho y tire el dado.
+      zh: 請您星期天帶著點心登門，收回那句話，然後擲骰子。
+    - es: En adelante, acuerden las reglas antes de empezar y, en caso de duda, que manden las de quien pone la mesa.
+      zh: 今後請在開局前先講好規則；遇到疑義，就以主人家的規矩為準。
+    - es: Por lo demás, he estudiado la fotografía que adjunta y, con barrera o sin ella, tiene usted la partida perdida.
+      zh: 此外，我研究過您附上的照片，不管有沒有那道路障，這盤棋您都輸定了。
+  - - es: Un cordial saludo,
+      zh: 謹致問候，
+    - es: Maite Urrutia, presidenta del club La Ficha Verde
+      zh: 綠棋子桌遊社社長　瑪伊特．烏魯蒂亞
+explanation: 迪亞哥和岳母為了棋規鬧僵，寫信請桌遊社的社長評理，這是社長的回信。他們下的是西班牙家家戶戶都會玩的十字棋，玩法類似飛行棋：兩顆同色的棋子停在同一格就形成路障，一般的規則是擲出六點必須拆開。信中模仿裁決書的口吻，語氣客氣卻處處帶刺；Pues bien 之後是讓步，Ahora bien 之後才是她真正的立場。
 learningPoints:
-  - "**consultar algo con la almohada** 字面是「和枕頭商量」，指睡一晚、想清楚再決定。"
-  - "**darle a alguien por algo** 表示「突然迷上、一時興起」：Me dio por la fotografía。"
-  - "**quedarse cortado** 是因為害羞或意外而「愣住、不知該說什麼」。"
-  - "**dejar tirado a alguien** 是口語的「在對方需要時丟下不管」；相反地，**cuenta conmigo** 是「算我一份、有事找我」。"
-  - "**yo que tú** 加簡單條件式，是給建議的常用說法：「我要是你，就會……」。"
+  - "桌遊用語：**partida**（一局）、**tablero**（棋盤）、**ficha**（棋子）、**tirar el dado**（擲骰子）；吃掉對方的棋子和中文一樣用 **comer**。"
+  - "**hacer trampas** 是「作弊」，作弊的人叫 **tramposo**。"
+  - "**dar la razón a alguien** 是「認定某人有理」；**retirar lo dicho** 是「收回說過的話」。"
+  - "**no me consta que** 加虛擬式是正式用語，表示「據我所知並沒有……」，這裡帶有諷刺的意味。"
+  - "**Yo que usted** 加簡單條件式用來給建議，意思是「如果我是您」。"
 grammarNotes:
-  - grammarId: concession-aunque-subjunctive
-    note: 「**aunque** te **parezca** un desagradecido」：aunque 接虛擬式，表示「就算可能如此」，也不改變決定。
-  - grammarId: conditional-requirement
-    note: 「**con tal de que** no **haya** un cronómetro de por medio」：con tal de que 接虛擬式，提出唯一、最起碼的條件。
-  - grammarId: predicate-pronoun-lo
-    note: 「Tómate esto como un elogio, porque **lo es**」：中性的 lo 代替 ser 後面的 un elogio，避免重複。
+  - grammarId: conditional-unreal-past
+    note: 「si **hubieran jugado** en uno de nuestros torneos, ella **habría tenido** que abrir la barrera」：與過去事實相反的假設，言下之意是那盤棋並不是正式比賽。
+  - grammarId: pero-vs-sino
+    note: 「**no** consiste en seguir una regla extraña, **sino** en cambiarla」：先否定一種說法，再用 sino 提出正確的說法。
+  - grammarId: periphrases-gradual
+    note: 「cada familia **va añadiendo** normas」：ir 加現在分詞，表示一點一點累積的過程。
 questions:
   - id: b2-text-29-q1
-    prompt: ¿Por qué rechaza Diego la propuesta de su entrenadora?
-    answer: Teme acabar viviendo su afición como una obligación.
+    prompt: ¿Con qué intención había escrito Diego al club?
+    answer: Para obtener una prueba de que su protesta era justa.
     distractors:
-      - Cree que no está a la altura del resto del equipo.
-      - Necesita los sábados para su trabajo de fotógrafo.
-    evidence: Tengo un talento especial para convertir cualquier placer en una segunda jornada laboral.
-    explanation: 跑步和攝影都被他變成了苦差事，他怕划船也步上後塵。他沒有說自己實力不夠；拍婚禮是過去的事，相機早已收進儲藏室。
+      - Para inscribir a su familia en un torneo con árbitros.
+      - Para saber cómo debía disculparse ante su suegra.
+    evidence: me pide un certificado que le dé la razón
+    explanation: 他想要一張證明，確認自己是對的。比賽只出現在社長的假設裡；登門道歉是社長主動給的建議，不是他來信的目的。
   - id: b2-text-29-q2
-    prompt: ¿Qué es lo que más aprecia de remar con los principiantes?
-    answer: Que durante un rato deja de exigirse.
+    prompt: ¿Por qué considera Maite que doña Fátima no hizo trampas?
+    answer: Porque aplicó la misma norma cuando favorecía a su rival.
     distractors:
-      - Que puede enseñar lo que ha aprendido.
-      - Que destaca sin apenas esforzarse.
-    evidence: llevo una hora sin querer mejorar en nada, y esa sensación no la cambio por ninguna medalla
-    explanation: 他珍惜的是那一小時完全不要求自己進步。信中描述隊友的笨拙是出於喜愛，他既沒有提到指導別人，也不在乎自己是否比較出色。
+      - Porque su jugada también se admite en las competiciones.
+      - Porque a su edad no se le puede exigir que recuerde las reglas.
+    evidence: su suegra le había permitido mantener una barrera en idénticas circunstancias
+    explanation: 社長認為看情況改規則才叫作弊，而岳母在規則對迪亞哥有利時也照樣遵守。這一步在社裡的比賽其實不被允許；信中也沒有拿年紀替她開脫。
   - id: b2-text-29-q3
-    prompt: ¿A qué se ofrece Diego de cara a la regata?
-    answer: A encargarse de tareas de apoyo.
+    prompt: ¿Cómo interpreta Maite que la suegra juegue ahora sin piedad contra Diego?
+    answer: Como una señal de que ya lo considera de la familia.
     distractors:
-      - A controlar los tiempos del equipo.
-      - A convencer a una compañera indecisa.
-    evidence: Cuenta conmigo para conducir la furgoneta, cargar el material o preparar los bocadillos
-    explanation: 開車、搬器材、準備食物都是後勤工作。他唯一不想碰的就是碼錶；麥黛本來就很想參加，不需要說服，他只是建議教練去邀請她。
+      - Como una venganza por el insulto de Nochebuena.
+      - Como una muestra de que le cansan tantas visitas.
+    evidence: solo se deja ganar a las visitas
+    explanation: 只有對客人才會放水，岳母現在對他和對親生子女一樣狠，表示已經把他當成自己人。棋局從平安夜起就中斷了，可見她的轉變發生在那句話之前；visitas 在這裡指「客人」，不是說她厭倦有人來訪。
