@@ -54,7 +54,16 @@ export function insertLexicon(
     return uniq(senses).map(sense => ({ sense, entry_id: row.id }));
   });
 
+  const meanings = entries.map(entry => ({
+    frequency_rank: entry.frequency_rank,
+    entry_id: entry.id,
+    meanings: uniq(
+      [entry.meaning_hant, entry.meaning_hans, entry.meaning_ja].flatMap(meaning => meaning.toLowerCase().split('；')),
+    ).join(';'),
+  }));
+
   insertRows(database, 'dict_entry', entries);
+  insertRows(database, 'meaning_index', meanings);
   insertRows(database, 'form_index', forms);
   insertRows(database, 'english_index', englishSenses);
   database.run(`INSERT INTO vocabulary_count

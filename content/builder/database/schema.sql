@@ -48,6 +48,14 @@ CREATE TABLE english_index (
   PRIMARY KEY (sense, entry_id)
 ) WITHOUT ROWID;
 
+-- The Chinese and Japanese meanings in lower case. A substring search scans this narrow table instead of dict_entry.
+CREATE TABLE meaning_index (
+  frequency_rank INTEGER NOT NULL,
+  entry_id TEXT NOT NULL,
+  meanings TEXT NOT NULL,
+  PRIMARY KEY (frequency_rank, entry_id)
+) WITHOUT ROWID;
+
 CREATE TABLE vocabulary_count (
   level TEXT NOT NULL,
   topic TEXT NOT NULL,

@@ -19,6 +19,7 @@ const attributesSchema = z.strictObject({
   class: plainTextSchema.optional(),
   participle: wordListSchema.optional(),
   defective: z.enum(DEFECTIVE_KINDS).optional(),
+  voseo: wordListSchema.optional(),
   feminine: plainTextSchema.optional(),
   plural: wordListSchema.optional(),
   number: z.enum(['singular', 'plural']).optional(),

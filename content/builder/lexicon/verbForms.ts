@@ -39,6 +39,7 @@ export function listVerbForms(row: VerbRow): InflectedForm[] {
   if (infinitive === 'haber') forms.push({ form: 'hay', tag: 'pres.3sg' });
   return [
     ...forms.map(({ form, tag }) => ({ form: form + complement, tag })),
+    ...(row.attributes.voseo ?? []).map(form => ({ form, tag: 'voseo' })),
     ...(row.attributes.variant ?? []).map(form => ({ form, tag: 'variant' })),
   ];
 }

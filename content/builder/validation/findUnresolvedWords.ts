@@ -8,6 +8,8 @@ import { listSpanishTexts } from './listSpanishTexts';
 
 const MID_SENTENCE_NAME_PATTERN = /(?<=[\p{Script=Latin},\d] )\p{Lu}\p{Script=Latin}+/gu;
 
+const LETTERS_OR_ACRONYM_PATTERN = /^(.|ch|gu|ie|ll|qu|rr|ue|[A-Z]{2,5})$/;
+
 function isResolved(text: string, token: WordToken, formIndex: FormIndex): boolean {
   const hasMatch = (query: string): boolean => formIndex.findExactMatches(query).length > 0;
   return (
@@ -22,7 +24,7 @@ export function findUnresolvedWords(sources: Sources, formIndex: FormIndex): Sou
     ...sources.names,
     ...texts.flatMap(({ text }) => text.match(MID_SENTENCE_NAME_PATTERN) ?? []),
   ]);
-  const isExempt = (word: string): boolean => word.length === 1 || names.has(word) || /^[A-Z]{2,5}$/.test(word);
+  const isExempt = (word: string): boolean => names.has(word) || LETTERS_OR_ACRONYM_PATTERN.test(word);
 
   return texts.flatMap(({ text, location }) =>
     tokenizeWords(text)

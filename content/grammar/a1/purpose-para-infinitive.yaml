@@ -44,7 +44,7 @@ exercises:
     translation: 我需要錢來買一輛腳踏車。
     answer: comprar
     distractors: [compro, compramos]
-    explanation: para 後面的動詞用原形 **comprar**；compro 和 compramos 都已經變位，不能直接接在 para 後面。
+    explanation: para 後面的動詞用原形 **comprar**；compro 和 compramos 都已經變化，不能直接接在 para 後面。
   - id: purpose-para-infinitive-2
     type: choice
     prompt: Llamo al restaurante ___ reservar una mesa.
@@ -65,7 +65,7 @@ exercises:
     translation: 我們在家吃飯，免得花很多錢。
     answer: para no gastar
     distractors: [no para gastar, para no gastamos]
-    explanation: 「免得」是 **para no** 加原形動詞，不能用變位的 gastamos；no para gastar 的意思是「不是為了花錢」。
+    explanation: 「免得」是 **para no** 加原形動詞，不能用變化後的 gastamos；no para gastar 的意思是「不是為了花錢」。
   - id: purpose-para-infinitive-5
     type: cloze
     prompt: Mis primos están en Sevilla para ___ flamenco.

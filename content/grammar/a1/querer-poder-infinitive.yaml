@@ -37,7 +37,7 @@ examples:
 mistake:
   incorrect: Quiero compro un móvil.
   correct: Quiero comprar un móvil.
-  explanation: 「想」和「買」的人雖然都是「我」，卻只有第一個動詞要變位，第二個動詞用原形：**quiero comprar**。
+  explanation: 「想」和「買」的人雖然都是「我」，卻只有第一個動詞要變化，第二個動詞用原形：**quiero comprar**。
 exercises:
   - id: querer-poder-infinitive-1
     type: choice
@@ -52,7 +52,7 @@ exercises:
     translation: 可以請你說慢一點嗎？
     answer: hablar
     distractors: [hablas, a hablar]
-    explanation: puedes 已經變位，後面直接接原形動詞 **hablar**；不能再變位成 hablas，中間也不加 a。
+    explanation: puedes 已經變化，後面直接接原形動詞 **hablar**；不能再變化成 hablas，中間也不加 a。
   - id: querer-poder-infinitive-3
     type: choice
     prompt: Tengo calor. ¿___ abrir la ventana?

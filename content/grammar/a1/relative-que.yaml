@@ -50,7 +50,7 @@ exercises:
     translation: 在這家店工作的女生們都很親切。
     answer: trabajan
     distractors: [trabaja, trabajar]
-    explanation: 先行詞 las chicas 是子句的主詞，所以用複數的 **trabajan**；trabaja 是單數，trabajar 沒有變位。
+    explanation: 先行詞 las chicas 是子句的主詞，所以用複數的 **trabajan**；trabaja 是單數，trabajar 沒有變化。
   - id: relative-que-3
     type: choice
     prompt: 「我需要的那本字典」的西班牙文怎麼說？

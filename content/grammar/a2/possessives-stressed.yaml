@@ -31,7 +31,7 @@ examples:
   - es: Mi ordenador no funciona. ¿Puedo usar **el tuyo**?
     zh: 我的電腦壞了，可以用你的嗎？
   - es: Unos amigos **nuestros** tienen un restaurante en Cádiz.
-    zh: 我們有幾個朋友在加地斯開了一家餐廳。
+    zh: 我們有幾個朋友在加的斯開了一家餐廳。
   - es: Nuestra habitación tiene balcón. ¿Y **la vuestra**?
     zh: 我們的房間有陽台，你們的呢？
   - es: Carlos vive con una tía **suya**.

@@ -66,7 +66,7 @@ exercises:
   - id: stress-and-accent-rules-5
     type: cloze
     prompt: Este tren es muy ___.
-    hint: ra-pi-do，重讀第一個音節
+    hint: r 開頭的「快」，重讀第一個音節
     translation: 這班火車很快。
     answers: [rápido]
     explanation: 重音在倒數第三個音節的字一律加符號，所以寫成 **rápido**。

@@ -26,7 +26,7 @@ examples:
   - es: ¿Qué hacéis **cuando estáis** aburridos?
     zh: 你們無聊的時候都做什麼？
   - es: "**Cuando vivíamos** en Cádiz, íbamos mucho a la playa."
-    zh: 我們住在加地斯的時候常去海邊。
+    zh: 我們住在加的斯的時候常去海邊。
   - es: "**Cuando terminó** la película, fuimos a cenar."
     zh: 電影結束後，我們就去吃晚餐了。
   - es: Esta mañana, **cuando he salido** de casa, ha empezado a llover.

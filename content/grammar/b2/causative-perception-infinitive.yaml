@@ -58,7 +58,7 @@ exercises:
     translation: 我從窗戶看見你們下計程車。
     answer: bajar
     distractors: [a bajar, bajasteis]
-    explanation: ver 後面直接接原形動詞 **bajar**，不加 a；變位的 bajasteis 不能直接跟在 os vi 後面。
+    explanation: ver 後面直接接原形動詞 **bajar**，不加 a；變化後的 bajasteis 不能直接跟在 os vi 後面。
   - id: causative-perception-infinitive-4
     type: choice
     prompt: 「我聽見艾蓮娜唱歌」是 Oí cantar a Elena。把唱歌的人換成代名詞，應該怎麼說？

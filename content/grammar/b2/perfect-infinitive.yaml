@@ -43,7 +43,7 @@ exercises:
     translation: 考試昨天考完了，希望我有考到好成績。
     answer: haber sacado
     distractors: [he sacado, haber sacando]
-    explanation: 主詞相同而且動作已經完成，用 **haber sacado**。espero 後面不能直接接變位的 he sacado；haber 後面也不能接現在分詞。
+    explanation: 主詞相同而且動作已經完成，用 **haber sacado**。espero 後面不能直接接變化後的 he sacado；haber 後面也不能接現在分詞。
   - id: perfect-infinitive-2
     type: choice
     prompt: Mis hijas están orgullosas de haber ___ la carrera.

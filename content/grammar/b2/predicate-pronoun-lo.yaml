@@ -28,7 +28,7 @@ examples:
   - es: Aunque no **lo** parezca, mi jefa es muy tímida.
     zh: 雖然看不出來，但我的主管其實很害羞。
   - es: Valladolid no es la capital de España, pero **lo** fue durante unos años.
-    zh: 瓦拉多利德不是西班牙的首都，但曾經當過幾年。
+    zh: 瓦亞多利德不是西班牙的首都，但曾經當過幾年。
   - es: Éramos muy amigas en el colegio y seguimos **siéndolo**.
     zh: 我們念小學時是很好的朋友，現在依然是。
   - es: Si tú estás preocupado, yo **lo** estoy aún más.

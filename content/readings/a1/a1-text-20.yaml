@@ -41,7 +41,7 @@ learningPoints:
   - "**No hay colegio** 在這裡是「不用上學」，不是「沒有學校」。"
 grammarNotes:
   - grammarId: llamarse
-    note: 「mi hija **se llama** Brisa」、「quiere **llamarse** Teresa」：動詞變位時 se 放在前面；用原形動詞時，se 可以接在字尾。
+    note: 「mi hija **se llama** Brisa」、「quiere **llamarse** Teresa」：動詞變化時 se 放在前面；用原形動詞時，se 可以接在字尾。
   - grammarId: days-and-dates
     note: 「su día es **el 19 de marzo**」：日期的順序是 el、日、de、月，月份用小寫。
   - grammarId: possessives-unstressed

@@ -37,7 +37,7 @@ grammarNotes:
   - grammarId: purpose-para-infinitive
     note: 「**Para no discutir** los domingos」：說「為了不要……」時，no 放在 para 和原形動詞之間。
   - grammarId: present-ir
-    note: 「los dos **van** siempre juntos」：van 是 ir 的第三人稱複數，變位不規則，和原形動詞完全不像。
+    note: 「los dos **van** siempre juntos」：van 是 ir 的第三人稱複數，變化不規則，和原形動詞完全不像。
 questions:
   - id: a1-text-49-q1
     prompt: ¿Por qué usan un dado Yolanda y Mateo?

@@ -48,7 +48,7 @@ paragraphs:
 explanation: 這是「公民科學」活動的招募公告。主辦單位是虛構的，但埋棉質內褲來觀察土壤生物的活動，是真實存在的實驗方法。公告用問句當小標題，可以先看小標題，再到對應的段落找條件、步驟和結果。
 learningPoints:
   - "**¿En qué consiste…?** 用來詢問一項活動或工作「內容是什麼、怎麼進行」。"
-  - "**enterrar**（埋）來自 **tierra**，變位時 e 會變成 `ie`：entierro、entierre。"
+  - "**enterrar**（埋）來自 **tierra**，變化時 e 會變成 `ie`：entierro、entierre。"
   - "**el plazo de inscripción** 是「報名期限」，幾乎每則活動公告都會出現。"
   - "**unos calzoncillos** 和 unos pantalones 一樣，常用複數指一件。"
   - "**presumir de** 是「炫耀、以……自豪」。"

@@ -24,7 +24,7 @@ paragraphs:
       zh: 把棍子立在平坦的地面上，拿一條吊著鑰匙的線來比對，確定棍子是垂直的。
     - es: Podéis sujetarlo con unos ladrillos, siempre que midáis su altura desde el suelo y que nadie se lo lleve para barrer, como nos ocurrió el primer año.
       zh: 你們可以用幾塊磚頭固定它，只要高度是從地面量起，而且沒有人把它拿去掃地就行，我們第一年就碰過這種事。
-  - - es: Tercero, esperad al mediodía, pero no os fiéis del reloj, ya que en Palma, con el horario de verano, el sol no alcanza su punto más alto hasta cerca de las dos.
+  - - es: Tercero, esperad al mediodía, pero no os fieis del reloj, ya que en Palma, con el horario de verano, el sol no alcanza su punto más alto hasta cerca de las dos.
       zh: 第三步，等到正午，但別相信時鐘，因為在帕爾馬，夏令時間的太陽要到將近兩點才升到最高點。
     - es: Id marcando con la tiza el extremo de la sombra cada cinco minutos y quedaos con la marca más próxima al palo.
       zh: 每隔五分鐘用粉筆標出影子的末端，最後採用離棍子最近的那個記號。

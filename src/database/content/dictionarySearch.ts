@@ -53,8 +53,11 @@ function findByEnglishMeaning({ database, language }: ContentSource, query: stri
 async function findByHanOrKanaMeaning({ database, language }: ContentSource, query: string): Promise<EntrySummary[]> {
   const rows = await database.query<EntrySummary & { hant: string; hans: string; ja: string }>(sql`
     SELECT ${getSummaryColumns(language)}, meaning_hant AS hant, meaning_hans AS hans, meaning_ja AS ja FROM dict_entry
-    WHERE instr(lower(meaning_hant), ${query}) OR instr(lower(meaning_hans), ${query}) OR instr(lower(meaning_ja), ${query})
-    ORDER BY frequency_rank LIMIT ${MEANING_CANDIDATE_LIMIT}`);
+    WHERE id IN (
+      SELECT entry_id FROM meaning_index WHERE instr(meanings, ${query})
+      ORDER BY frequency_rank LIMIT ${MEANING_CANDIDATE_LIMIT}
+    )
+    ORDER BY frequency_rank`);
   // The same characters can mean something else in the other language (手紙), so the interface language ranks first.
   return sortBy(rows, [
     row => rankMeaningMatch(language === 'ja' ? [row.ja] : [row.hant, row.hans], query),
