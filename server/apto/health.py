@@ -13,6 +13,6 @@ async def check_health() -> None:
 
 @router.get("/ready", status_code=204)
 async def check_readiness(resources: AppResources) -> None:
-    """Succeeds while MySQL and Redis answer."""
+    """Succeeds while MySQL and Redis respond."""
     await resources.database.run_transaction(lambda session: session.scalar(select(1)))
     await resources.redis.ping()

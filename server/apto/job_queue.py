@@ -3,7 +3,6 @@ from celery import Celery
 from apto.settings import Settings
 
 SEND_SIGN_IN_CODE_JOB = "send_sign_in_code"
-IMPORT_NEWS_JOB = "import_news"
 
 
 def create_job_queue(settings: Settings) -> Celery:

@@ -22,5 +22,10 @@ class RateLimiter:
         if not await self._strategy.hit(parse(limit), name, key):
             raise ApiError(ErrorCode.RATE_LIMITED, f"{name} is limited to {limit}")
 
+    async def check_limit(self, limit: str, name: str, key: str = "all") -> None:
+        """Like record_hit, without counting the hit."""
+        if not await self._strategy.test(parse(limit), name, key):
+            raise ApiError(ErrorCode.RATE_LIMITED, f"{name} is limited to {limit}")
+
     async def reset_hits(self, limit: str, name: str, key: str) -> None:
         await self._strategy.clear(parse(limit), name, key)

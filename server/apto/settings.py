@@ -3,7 +3,7 @@
 from pathlib import Path
 from typing import Literal
 
-from pydantic import Field, SecretStr
+from pydantic import Field, FilePath, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -17,7 +17,7 @@ class DatabaseSettings(BaseSettings):
 class Settings(DatabaseSettings):
     redis_url: str
     secret_key: SecretStr = Field(min_length=32)
-    content_database_path: Path
+    content_database_path: FilePath
     pack_directory: Path
 
     model_base_url: str

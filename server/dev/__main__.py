@@ -15,7 +15,6 @@ from redis import Redis, RedisError
 from sqlalchemy import make_url
 from sqlalchemy.exc import OperationalError
 
-from apto.job_queue import IMPORT_NEWS_JOB, create_job_queue
 from dev.databases import add_database_suffix, prepare_database, replace_redis_index
 from dev.serving import serve_in_thread
 from dev.settings import API_PORT, HOST, MAIL_SINK_PORT, STAND_IN_PORT, DevSettings
@@ -65,7 +64,6 @@ def run_dev_server() -> None:
     mail_sink = MailSink()
     Controller(mail_sink, hostname=HOST, port=MAIL_SINK_PORT).start()
     with serve_in_thread(create_stand_in_app(StandInModel(), mail_sink), STAND_IN_PORT), run_worker():
-        create_job_queue(settings).send_task(IMPORT_NEWS_JOB)
         print(f"API: http://{HOST}:{API_PORT}/docs", flush=True)
         uvicorn.run("dev.api:app", host=HOST, port=API_PORT, log_level="warning")
 

@@ -48,7 +48,7 @@ def test_text_that_is_not_a_transaction_is_rejected(client):
     "changes",
     [{"bundleId": "com.example.other"}, {"environment": "Sandbox"}, {"environment": "Xcode"}, {"productId": "coins"}],
 )
-def test_transaction_for_something_else_is_rejected(client, app_store, changes):
+def test_transaction_with_mismatched_claims_is_rejected(client, app_store, changes):
     app_store.transaction |= changes
 
     assert verify_proof(client, app_store.sign_transaction()).json()["code"] == "invalid_proof"

@@ -1,7 +1,9 @@
 import json
+from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
 
 from dev.stand_ins.model import ModelBehaviour
+from tests.support.waiting import wait_until
 
 CONVERSATION_ID = str(uuid4())
 
@@ -15,10 +17,12 @@ def request_report(client):
     return client.post_ai_request("conversation/report", {"conversation_id": CONVERSATION_ID})
 
 
-def start_exam_tasks(client, card_ids):
+def start_exam_tasks(client, card_ids, text="Hola."):
     exam_attempt_id = str(uuid4())
     for card_id in card_ids:
-        send_turn(client, None, conversation_id=str(uuid4()), card_id=card_id, exam_attempt_id=exam_attempt_id)
+        send_turn(
+            client, text, conversation_id=str(uuid4()), card_id=card_id, exam_attempt_id=exam_attempt_id
+        ).raise_for_status()
 
 
 def list_prompted_learner_texts(model):
@@ -52,6 +56,23 @@ def test_repeated_task_of_a_mock_exam_costs_another_use(client):
     start_exam_tasks(client, ["a1-oral-1-1", "a1-oral-1-2"])
 
     assert client.get_remaining_count() == 3
+
+
+def test_restarting_an_unanswered_task_of_a_mock_exam_costs_nothing(client):
+    start_exam_tasks(client, ["a1-oral-1-1", "a1-oral-1-1"], text=None)
+
+    assert client.get_remaining_count() == 4
+
+
+def test_deletion_during_a_turn_leaves_no_conversation(client, model):
+    model.behaviour = ModelBehaviour(delay_seconds=1)
+
+    with ThreadPoolExecutor() as executor:
+        executor.submit(send_turn, client, "Hola.")
+        wait_until(lambda: model.requests)
+        client.delete("/me")
+
+    assert request_report(client).status_code == 404
 
 
 def test_failed_turn_is_not_stored(client, model):
@@ -97,8 +118,8 @@ def test_another_device_cannot_read_the_conversation(client, create_client):
 
 
 def test_guest_on_the_same_device_cannot_read_the_conversation_of_an_account(client):
-    client.sign_in()
     send_turn(client, "Hola.")
+    client.sign_in()
 
     client.remove_access_token()
 

@@ -21,3 +21,15 @@ def test_purchase_covers_the_five_most_recent_devices(create_client):
         client.buy_subscription()
 
     assert [client.is_premium() for client in clients] == [False, True, True, True, True, True]
+
+
+def test_purchase_stays_with_its_first_account(client, create_client):
+    client.sign_in()
+    client.buy_subscription()
+    second_client = create_client()
+    second_client.sign_in()
+
+    client.sign_in("other@example.com")
+    client.buy_subscription()
+
+    assert second_client.is_premium() is True

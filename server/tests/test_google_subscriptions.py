@@ -7,7 +7,7 @@ from sqlalchemy import update
 
 from apto.clock import get_current_time
 from apto.subscriptions.models import StorePurchase
-from apto.subscriptions.recheck import recheck_purchases
+from apto.subscriptions.recheck import recheck_due_purchases
 from dev.serving import serve_in_thread
 from tests.support.play_store import MockPlayStore, create_play_verifier
 
@@ -107,6 +107,16 @@ def test_recheck_finds_a_renewal_without_a_notification(client, play_store, stor
     with database.begin() as session:
         session.execute(update(StorePurchase).values(checked_at=get_current_time() - timedelta(days=2)))
 
-    recheck_purchases(database, store_verifiers)
+    recheck_due_purchases(database, store_verifiers)
 
     assert client.is_premium() is True
+
+
+def test_recheck_acknowledges_a_payment_that_completed_later(client, play_store, store_verifiers, database):
+    play_store.set_subscription(TOKEN, "PENDING", lineItems=[{"productId": "apto.premium.monthly"}])
+    verify_token(client)
+    play_store.set_subscription(TOKEN)
+
+    recheck_due_purchases(database, store_verifiers)
+
+    assert play_store.acknowledged_tokens == [TOKEN]

@@ -70,7 +70,7 @@ def test_mysql_outage_during_a_model_call_confirms_no_use(client, model, proxies
         assert session.scalars(select(AiRequest).where(AiRequest.lease_expires_at.is_(None))).all() == []
 
 
-def test_redis_outage_during_a_model_call_keeps_the_answer(client, model, proxies):
+def test_redis_outage_during_a_model_call_keeps_the_response(client, model, proxies):
     assert interrupt_model_call(client, model, proxies["redis"]).status_code == 200
 
 

@@ -45,7 +45,7 @@ def test_premium_caller_has_no_limit(client):
     assert client.get_remaining_count() is None
 
 
-def test_50_simultaneous_first_requests_get_5_answers(start_api, create_client, model):
+def test_50_simultaneous_first_requests_get_5_responses(start_api, create_client, model):
     model.behaviour = ModelBehaviour(delay_seconds=0.2)
     client = create_client(start_api(ai_requests_per_caller_limit="100/minute"))
 
@@ -183,3 +183,10 @@ def test_premium_caller_is_rate_limited_per_minute(start_api, create_client):
     client.spend_uses(1)
 
     assert client.request_explanation().status_code == 429
+
+
+def test_total_free_limit_counts_only_successful_calls(start_api, create_client):
+    client = create_client(start_api(free_ai_uses_total_limit="1/day"))
+    client.post_ai_request("explain", EXPLANATION_BODY | {"grammar_id": "unknown"})
+
+    assert [client.request_explanation().status_code for _ in range(2)] == [200, 429]

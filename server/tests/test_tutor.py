@@ -71,3 +71,10 @@ def test_link_to_an_unknown_lesson_is_removed(client, model):
     model.behaviour = ModelBehaviour(reply_overrides={"corrections": [correction]})
 
     assert client.post_ai_request("writing", WRITING_BODY).json()["corrections"] == [correction | {"grammar_id": None}]
+
+
+def test_correction_of_text_that_the_learner_did_not_write_is_removed(client, model):
+    correction = {"original": "soy cansado", "corrected": "estoy cansado", "reason": "Estar.", "grammar_id": None}
+    model.behaviour = ModelBehaviour(reply_overrides={"corrections": [correction]})
+
+    assert client.post_ai_request("writing", WRITING_BODY).json()["corrections"] == []

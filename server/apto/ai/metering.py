@@ -1,4 +1,5 @@
 from collections.abc import Awaitable, Callable
+from contextlib import suppress
 from dataclasses import dataclass
 from hashlib import sha256
 from typing import Annotated, TypeVar
@@ -6,6 +7,7 @@ from uuid import UUID
 
 from fastapi import Depends, Header, Request
 from pydantic import BaseModel
+from redis import RedisError
 from sqlalchemy.orm import Session
 
 from apto.ai import quota
@@ -63,7 +65,7 @@ class Meter:
 
         try:
             if reservation.is_charged:
-                await rate_limiter.record_hit(settings.free_ai_uses_total_limit, "free_ai_uses")
+                await rate_limiter.check_limit(settings.free_ai_uses_total_limit, "free_ai_uses")
             response = await generate()
             if await self.request.is_disconnected():
                 raise ApiError(ErrorCode.CONFLICT, "the client disconnected before the response was ready")
@@ -74,6 +76,11 @@ class Meter:
         finally:
             if reservation.is_charged:
                 await self.resources.events.publish_event("usage_changed", caller.recipient_ids)
+
+        if reservation.is_charged:
+            # The use is already charged, so a failure to count it must not withhold the response.
+            with suppress(ApiError, RedisError):
+                await rate_limiter.record_hit(settings.free_ai_uses_total_limit, "free_ai_uses")
         return response
 
     async def _hash_request(self) -> str:

@@ -101,7 +101,7 @@ def confirm_request(session: Session, *, caller: Caller, request_id: str, respon
         .values(lease_expires_at=None, response_json=response_json)
     )
     if result.rowcount == 0:
-        raise ApiError(ErrorCode.MODEL_UNAVAILABLE, "the request outlasted its lease")
+        raise ApiError(ErrorCode.MODEL_UNAVAILABLE, f"the lease of request {request_id} expired or was deleted")
 
 
 def refund_request(session: Session, *, caller: Caller, request_id: str) -> None:

@@ -26,6 +26,8 @@ def delete_expired_ai_data(session: Session, *, now: datetime) -> None:
 
 def delete_caller_ai_data(session: Session, *, caller: Caller) -> None:
     """Keep the rows that count the month's uses. An account's conversations are deleted with the account."""
+    # Without its leased row, a request in progress cannot store its response.
+    session.execute(delete(AiRequest).where(build_caller_condition(caller), AiRequest.lease_expires_at.is_not(None)))
     session.execute(update(AiRequest).where(build_caller_condition(caller)).values(response_json=None))
     session.execute(
         delete(Conversation).where(Conversation.device_id == caller.device_id, Conversation.account_id.is_(None))

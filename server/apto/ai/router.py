@@ -84,5 +84,5 @@ async def assess_conversation(
         Assessment,
         partial(examiner.generate_report, resources, conversation, body.ui_language),
         costs_use=False,
-        store_response=partial(conversations.store_report, caller=meter.caller, conversation_id=body.conversation_id),
+        store_response=partial(conversations.store_report, conversation=conversation),
     )

@@ -67,4 +67,4 @@ async def assess_writing(resources: Resources, request: WritingRequest) -> Writi
     assessment = await resources.model.generate_reply(
         WritingAssessment, instructions=prompts.WRITING_ASSESSMENT, data=data
     )
-    return sanitize_assessment(assessment, criteria, grammar_ids)
+    return sanitize_assessment(assessment, request.text, criteria, grammar_ids)

@@ -6,6 +6,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Session
 
+from apto.ai.conversations import assign_guest_conversations
 from apto.ai.quota import assign_guest_uses
 from apto.ai.retention import delete_caller_ai_data
 from apto.auth.caller import Caller, lock_caller
@@ -23,6 +24,7 @@ def sign_in(session: Session, *, secret_key: SecretStr, email: str, device_id: s
     session.execute(statement.on_duplicate_key_update(email=email))
     account = session.scalars(select(Account).where(Account.email_hash == email_hash)).one()
     assign_guest_uses(session, device_id=device_id, email_hash=email_hash)
+    assign_guest_conversations(session, device_id=device_id, account_id=account.id)
     assign_guest_purchases(session, device_id=device_id, account_id=account.id)
     return create_session(session, secret_key=secret_key, account=account, now=now)
 

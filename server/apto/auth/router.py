@@ -1,6 +1,5 @@
 from fastapi import APIRouter
 from fastapi.concurrency import run_in_threadpool
-from sqlalchemy.exc import OperationalError
 
 from apto.auth import accounts, codes, sessions
 from apto.auth.dependencies import CurrentCaller
@@ -49,7 +48,7 @@ async def send_code(body: CodeRequest, resources: AppResources, client_address: 
 
     try:
         await issue_code(resources, body, email_hash)
-    except OperationalError:
+    except Exception:
         # No mail was sent, so the learner need not wait before asking again.
         await rate_limiter.reset_hits(RESEND_LIMIT, "resends", email_hash)
         raise

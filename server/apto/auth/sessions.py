@@ -37,7 +37,7 @@ def create_session(session: Session, *, secret_key: SecretStr, account: Account,
 def rotate_session(
     session: Session, *, secret_key: SecretStr, claims: TokenClaims, now: datetime
 ) -> SessionResponse | None:
-    """Return new tokens, or None if the session is gone. Reuse of an old token deletes the session."""
+    """Return new tokens, or None if the session was deleted. Reuse of an old token deletes the session."""
     auth_session = session.get(AuthSession, claims.session_id, with_for_update=True)
     if auth_session is None:
         return None

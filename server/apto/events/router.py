@@ -33,7 +33,7 @@ async def forward_events(websocket: WebSocket, queue: asyncio.Queue[EventType]) 
 
 @router.websocket("/events")
 async def stream_events(websocket: WebSocket, resources: AppResources, client_address: ClientAddress) -> None:
-    """Send {"type": "ready"}, then one message per event, until the client leaves or its access token expires."""
+    """Send {"type": "ready"}, then one message per event, until the client disconnects or its token expires."""
     await websocket.accept()
     try:
         first_message = await asyncio.wait_for(websocket.receive_text(), AUTHENTICATION_TIMEOUT_SECONDS)

@@ -5,6 +5,7 @@ from apto.auth.dependencies import CurrentCaller
 from apto.clock import get_current_time
 from apto.resources import AppResources, Resources
 from apto.subscriptions import service
+from apto.subscriptions.recheck import recheck_purchase
 from apto.subscriptions.schemas import AppleNotification, EntitlementResponse, GoogleNotification, ProofRequest
 from apto.subscriptions.stores.types import Store
 
@@ -35,14 +36,13 @@ async def verify_purchase(body: ProofRequest, resources: AppResources, caller: C
 
 async def apply_notification(resources: Resources, store: Store, payload: str) -> None:
     """Ask the store for the current state, so that a forged, repeated or late notification changes nothing."""
-    database, verifier, now = resources.database, resources.store_verifiers[store], get_current_time()
-    reference = await run_in_threadpool(verifier.read_notification, payload)
-    if not reference or not await database.run_transaction(service.is_known_purchase, store=store, reference=reference):
+    database, store_verifiers = resources.database, resources.store_verifiers
+    reference = await run_in_threadpool(store_verifiers[store].read_notification, payload)
+    if reference is None:
         return
-    state = await run_in_threadpool(verifier.fetch_purchase, reference)
-    purchase = await database.run_transaction(service.store_purchase, store=store, state=state, checked_at=now)
-    recipient_ids = await database.run_transaction(service.list_recipient_ids, purchase=purchase)
-    await resources.events.publish_event("entitlement_changed", recipient_ids)
+    if purchase := await database.run_transaction(service.find_purchase, store=store, reference=reference):
+        recipient_ids = await run_in_threadpool(recheck_purchase, database, store_verifiers, purchase)
+        await resources.events.publish_event("entitlement_changed", recipient_ids)
 
 
 @router.post("/notifications/apple", status_code=204)

@@ -9,6 +9,7 @@ from google.oauth2.service_account import Credentials
 from pydantic import AliasPath, BaseModel, Field
 from requests import RequestException
 
+from apto.clock import get_current_time
 from apto.errors import ApiError, ErrorCode
 from apto.subscriptions.stores.types import PLANS_BY_PRODUCT_ID, PurchaseState, get_plan
 
@@ -56,14 +57,16 @@ class GoogleVerifier:
         if "testPurchase" in subscription and not self._accepts_test_purchases:
             raise ApiError(ErrorCode.INVALID_PROOF, "test purchases are not accepted")
         line_item = subscription["lineItems"][0]
-        # A pending purchase has no expiry time.
+        # A pending purchase has no expiry time. Expiring it now makes the next periodic recheck select it.
+        is_pending = subscription["subscriptionState"] == "SUBSCRIPTION_STATE_PENDING"
+        default_expiry = get_current_time() if is_pending else datetime.fromtimestamp(0, UTC)
         expiry_time = line_item.get("expiryTime")
         is_active = subscription["subscriptionState"] in ACTIVE_STATES
         return PurchaseState(
             reference=reference,
             plan=get_plan(line_item["productId"]),
             is_active=is_active,
-            expires_at=datetime.fromisoformat(expiry_time) if expiry_time else datetime.fromtimestamp(0, UTC),
+            expires_at=datetime.fromisoformat(expiry_time) if expiry_time else default_expiry,
             needs_acknowledgement=is_active and subscription["acknowledgementState"] == "ACKNOWLEDGEMENT_STATE_PENDING",
             replaced_reference=subscription.get("linkedPurchaseToken") if is_active else None,
         )
