@@ -29,6 +29,7 @@ class MockAudioPlayer implements AudioPlayer {
   load: AudioPlayer['load'] = async (_track, onEvent) => void (this.emitEvent = onEvent);
   play = async () => void (this.state.isPlaying = true);
   pause = async () => void (this.state.isPlaying = false);
+  stop = this.pause;
   seekTo = async (positionMs: number) => void (this.state.positionMs = positionMs);
   setRate = async (rate: number) => void (this.state.rate = rate);
 }

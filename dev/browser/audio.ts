@@ -21,6 +21,7 @@ export function createBrowserAudioPlayer(): AudioPlayer {
     },
     play: () => element.play(),
     pause: async () => element.pause(),
+    stop: async () => element.pause(),
     seekTo: async positionMs => {
       element.currentTime = positionMs / 1000;
     },

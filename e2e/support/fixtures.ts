@@ -17,6 +17,7 @@ interface PhoneFixtures {
 
 export const test = base.extend<PhoneOptions & PhoneFixtures>({
   language: ['en', { option: true }],
+  locale: ({ language }, provide) => provide(language),
 
   phone: async ({ page, language, viewport }, provide) => {
     const pageErrors: string[] = [];

@@ -17,9 +17,14 @@ const EVENT_TYPES: Partial<Record<State, Exclude<PlayerEvent['type'], 'progress'
   [State.Error]: 'failed',
 };
 
-/** The playback service: it answers the lock screen, the notification and headset buttons. */
+/** The listener of the loaded track. Undefined after stop, when no screen would show that the track is playing. */
+let emitEvent: ((event: PlayerEvent) => void) | undefined;
+
+/** The playback service: it handles the lock screen, the notification and headset buttons. */
 export function handleRemoteControls(): Promise<void> {
-  TrackPlayer.addEventListener(Event.RemotePlay, () => void TrackPlayer.play());
+  TrackPlayer.addEventListener(Event.RemotePlay, () => {
+    if (emitEvent) void TrackPlayer.play();
+  });
   TrackPlayer.addEventListener(Event.RemotePause, () => void TrackPlayer.pause());
   TrackPlayer.addEventListener(Event.RemoteSeek, ({ position }) => void TrackPlayer.seekTo(position));
   TrackPlayer.addEventListener(Event.RemoteJumpForward, ({ interval }) => void TrackPlayer.seekBy(interval));
@@ -29,7 +34,6 @@ export function handleRemoteControls(): Promise<void> {
 
 export function createAudioPlayer(): AudioPlayer {
   let isSetUp = false;
-  let emitEvent: ((event: PlayerEvent) => void) | undefined;
 
   // Android rejects setupPlayer in the background, so it runs when the learner first plays something.
   async function setUpPlayer(): Promise<void> {
@@ -64,8 +68,11 @@ export function createAudioPlayer(): AudioPlayer {
       emitEvent = onEvent;
     },
     play: () => TrackPlayer.play(),
-    pause: async () => {
-      if (isSetUp) await TrackPlayer.pause();
+    pause: () => TrackPlayer.pause(),
+    stop: async () => {
+      if (!emitEvent) return;
+      emitEvent = undefined;
+      await TrackPlayer.pause();
     },
     seekTo: positionMs => TrackPlayer.seekTo(positionMs / 1000),
     setRate: rate => TrackPlayer.setRate(rate),

@@ -7,6 +7,7 @@ import type { SqlDatabase } from '../database/types';
 import { BUNDLED_COPY_DIRECTORY } from '../services/content/contentDatabase';
 import { deleteFiles } from '../services/downloads/deleteFiles';
 import type { DatabaseProvider } from '../services/interfaces/storage';
+import { TaskQueue } from '../services/taskQueue';
 import { fileSystem, getAbsolutePath, ROOT_DIRECTORY_NAME } from './fileSystem';
 
 const BUNDLED_FILE_NAME = 'content.db';
@@ -36,22 +37,25 @@ function callNative<TResult = void>(
 }
 
 function wrapConnection(connection: NativeConnection): SqlDatabase {
+  // The library refuses to close a connection while one of its statements is running.
+  const queue = new TaskQueue();
+  const enqueueCall: typeof callNative = call => queue.enqueueTask(() => callNative(call));
   return {
     query: async <TRow>({ sql, values }: Sql) => {
-      const result = await callNative<SQLite.ResultSet>((onSuccess, onError) =>
+      const result = await enqueueCall<SQLite.ResultSet>((onSuccess, onError) =>
         connection.executeSql(sql, values, onSuccess, onError),
       );
       return result.rows.raw() as TRow[];
     },
     executeBatch: statements =>
-      callNative((onSuccess, onError) =>
+      enqueueCall((onSuccess, onError) =>
         connection.sqlBatch(
           statements.map(({ sql, values }) => [sql, values]),
           onSuccess,
           onError,
         ),
       ),
-    close: () => callNative((onSuccess, onError) => connection.close(onSuccess, onError)),
+    close: () => enqueueCall((onSuccess, onError) => connection.close(onSuccess, onError)),
   };
 }
 

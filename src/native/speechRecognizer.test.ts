@@ -21,6 +21,7 @@ const PLATFORMS = [
     emitUtterance: (text: string) => {
       Voice.onSpeechPartialResults({ value: [text.slice(0, 4)] });
       Voice.onSpeechPartialResults({ value: [''] });
+      Voice.onSpeechEnd({});
       Voice.onSpeechResults({ value: [text, 'an alternative'] });
     },
   },
@@ -34,6 +35,7 @@ const PLATFORMS = [
         Voice.onSpeechPartialResults({ value: [partialText] });
         Voice.onSpeechRecognized({ isFinal: partialText === text });
       }
+      Voice.onSpeechEnd({});
     },
   },
 ] as const;

@@ -60,7 +60,7 @@ export function createSpeechRecognizer(): SpeechRecognizer {
   }
 
   // The library binds its handlers at start() and cannot remove them, so these dispatch to the current listener.
-  // Android sends partial results, onSpeechEnd, then one final result. iOS sends results, then an isFinal event.
+  // Android sends partial results, onSpeechEnd, then one final result. iOS sends results, then onSpeechEnd.
   Voice.onSpeechPartialResults = ({ value }) => {
     if (Platform.OS === 'android') listener?.onTranscript(value?.[0] ?? '');
   };
@@ -68,8 +68,8 @@ export function createSpeechRecognizer(): SpeechRecognizer {
     listener?.onTranscript(value?.[0] ?? '');
     if (Platform.OS === 'android') endAttempt();
   };
-  Voice.onSpeechRecognized = ({ isFinal }) => {
-    if (isFinal) endAttempt();
+  Voice.onSpeechEnd = () => {
+    if (Platform.OS === 'ios') endAttempt();
   };
   Voice.onSpeechError = event => endAttempt(classifyError(event));
 

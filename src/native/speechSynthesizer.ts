@@ -1,20 +1,27 @@
-import Speech from '@mhpdev/react-native-speech';
+import Speech, { type VoiceProps } from '@mhpdev/react-native-speech';
+import { withTimeout } from 'es-toolkit';
 import { Platform } from 'react-native';
 import type { SpeechSynthesizer } from '../services/interfaces/audio';
 
 const IOS_NORMAL_RATE = 0.5;
+const VOICE_LIST_TIMEOUT_MS = 3000;
+
+/** Without a speech engine, Android retries for several seconds and then rejects. */
+function listSpanishVoices(): Promise<VoiceProps[]> {
+  return withTimeout(() => Speech.getAvailableVoices('es'), VOICE_LIST_TIMEOUT_MS).catch(() => []);
+}
 
 export function createSpeechSynthesizer(): SpeechSynthesizer {
   let finishUtterance: (() => void) | undefined;
 
   return {
     listVoices: async () =>
-      (await Speech.getAvailableVoices('es')).map(({ identifier, language, quality }) => ({
+      (await listSpanishVoices()).map(({ identifier, language, quality }) => ({
         id: identifier,
         language,
-        // The library does not expose Android's voice features. Google's engine names its online voices "-network".
+        // Google's engine names its online voices "-network".
         isInstalled: !identifier.endsWith('-network'),
-        isEnhanced: quality === 'Enhanced',
+        isEnhanced: quality === 'Enhanced' || identifier.includes('.premium.'),
       })),
 
     speak: ({ text, voiceId, rate, pitch }) =>

@@ -13,3 +13,9 @@ it('selects the installed es-ES voice', () => {
 it('never selects another variety of Spanish', () => {
   expect(selectCastilianVoices(VOICES.slice(0, 2))).toEqual([]);
 });
+
+it("prefers any other voice to iOS's Eloquence voices", () => {
+  const voices = ['com.apple.eloquence.es-ES.Shelley', 'Monica'].map(id => ({ ...VOICES[2]!, id }));
+
+  expect(selectCastilianVoices(voices)[0]?.id).toBe('Monica');
+});

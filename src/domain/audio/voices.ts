@@ -11,5 +11,9 @@ export interface SystemVoice {
 /** Returns the installed es-ES voices, best first. Other Spanish voices are unusable because they have no /θ/. */
 export function selectCastilianVoices(voices: SystemVoice[]): SystemVoice[] {
   const castilianVoices = voices.filter(voice => voice.isInstalled && /^es[-_]ES$/i.test(voice.language));
-  return sortBy(castilianVoices, [voice => Number(!voice.isEnhanced)]);
+  // iOS lists its robotic Eloquence voices before the natural ones.
+  return sortBy(castilianVoices, [
+    voice => Number(!voice.isEnhanced),
+    voice => Number(voice.id.includes('.eloquence.')),
+  ]);
 }

@@ -17,7 +17,7 @@ export class AudioCoordinator {
     const { audioPlayer, speechSynthesizer, recorder, speechRecognizer } = this.devices;
     // One device that fails to stop must not keep the others running.
     void this.queue.enqueueTask(() =>
-      Promise.allSettled([audioPlayer.pause(), speechSynthesizer.stop(), speechRecognizer.cancel(), recorder.stop()]),
+      Promise.allSettled([audioPlayer.stop(), speechSynthesizer.stop(), speechRecognizer.cancel(), recorder.stop()]),
     );
     return this.ownerController.signal;
   }

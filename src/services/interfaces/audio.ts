@@ -15,6 +15,8 @@ export interface AudioPlayer {
   load: (track: Track, onEvent: (event: PlayerEvent) => void) => Promise<void>;
   play: () => Promise<void>;
   pause: () => Promise<void>;
+  /** Like pause, but the lock screen and a headset can no longer resume the track. */
+  stop: () => Promise<void>;
   seekTo: (positionMs: number) => Promise<void>;
   setRate: (rate: number) => Promise<void>;
 }

@@ -42,7 +42,7 @@ export function QuestionStep({
 
   const footer = answer ? (
     <>
-      <ScrollView tabIndex={0} style={styles.feedback}>
+      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" style={styles.feedback}>
         <AnswerExplanation exercise={exercise} verdict={answer.verdict} />
       </ScrollView>
       <Button label={t('common.continue')} onPress={showNextQuestion} />
