@@ -254,7 +254,7 @@ reading:
         answer: sino que
         distractors: [pero que, si no]
         evidence: No nos pedía que repitiéramos la lección, sino que le hiciéramos preguntas
-        explanation: 「不是……而是……」後面接有變化後的動詞的子句時用 **sino que**。pero 只表示轉折，不能取代前面被否定的內容；分開寫的 si no 是「如果不」。
+        explanation: 表示「不是……而是……」時，如果「而是」後面是子句，就要用 **sino que**。pero 只表示轉折，不能取代前面被否定的內容；分開寫的 si no 是「如果不」。
         grammarId: pero-vs-sino
       - id: b2-exam-2-r4-7
         prompt: Hueco 7

@@ -198,7 +198,7 @@ reading:
         text: |-
           Durante treinta y dos años, todas las conversaciones telefónicas de mi pueblo pasaron por las manos de mi tía Orosia. La centralita ocupaba la planta baja de una casa estrecha [1] ventanas daban a la plaza, de modo que mi tía no solo oía [2] se decía en el valle, sino que también veía quién entraba en el café y a qué hora salía. Otra, en su lugar, se [3] en la persona más temida de la comarca. Ella, en cambio, saludaba a los vecinos como si no [4] nada de sus deudas ni de sus amores.
 
-          Yo pasaba con ella los veranos. No recuerdo bien mi edad, pero [5] unos nueve años la primera vez que me dejó sentarme frente a aquel mueble lleno de cables y agujeros. Antes me exigió que le [6] una cosa: lo que entrara por mis oídos no saldría jamás por mi boca. Dije que sí sin pensarlo, porque aún no me daba cuenta [7] guardar un secreto puede pesar más que un saco de trigo.
+          Yo pasaba con ella los veranos. No lo recuerdo con exactitud, pero [5] unos nueve años la primera vez que me dejó sentarme frente a aquel mueble lleno de cables y agujeros. Antes me exigió que le [6] una cosa: lo que entrara por mis oídos no saldría jamás por mi boca. Dije que sí sin pensarlo, porque aún no me daba cuenta [7] guardar un secreto puede pesar más que un saco de trigo.
 
           Los jóvenes de hoy no se imaginan [8] difícil que era entonces hablar con Barcelona, adonde había emigrado medio pueblo. Había que pedir la llamada por la mañana y esperar durante horas en un banco de madera. Por mucho que [9] los clientes, mi tía nunca perdía la calma: les ofrecía unas almendras, les preguntaba por la cosecha y seguía haciendo punto. Dormía en el cuarto de al lado, con la puerta abierta, [10] alguien necesitaba al médico de madrugada. Parecía una mujer fría, pero no [11] era. Más de una vez la vi pagar de su bolsillo la llamada de una viuda que quería oír la voz de su hijo.
 
@@ -240,7 +240,7 @@ reading:
         prompt: Hueco 5
         answer: tendría
         distractors: [tendré, tuviera]
-        evidence: No recuerdo bien mi edad, pero tendría unos nueve años
+        evidence: No lo recuerdo con exactitud, pero tendría unos nueve años
         explanation: 推測過去的情況用簡單條件式：**tendría** unos nueve años（當時大概九歲）。簡單未來式 tendré 推測的是現在；這裡是主要子句，沒有使用虛擬式 tuviera 的理由。
         grammarId: conditional-past-probability
       - id: b2-exam-3-r4-6

@@ -48,7 +48,7 @@ grammarNotes:
   - grammarId: querer-poder-infinitive
     note: 「no **puedo hablar**」：poder 後面直接接原形動詞，否定詞 no 放在 poder 前面。
   - grammarId: tambien-tampoco
-    note: 「Mi jefe **también**」：también 表示「也一樣」，前一句的動詞不必再說一次。
+    note: 「Mi jefe **también**」：también 表示「也一樣」，前一句的 dice que necesito agua caliente 不必再說一次。
 questions:
   - id: a1-text-13-q1
     prompt: ¿Por qué escribe Esteban y no llama?

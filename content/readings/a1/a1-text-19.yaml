@@ -37,7 +37,7 @@ learningPoints:
   - "**llamar a la puerta** 是「敲門、按門鈴」。"
 grammarNotes:
   - grammarId: telling-time
-    note: 「**Son las diez** de la noche」：兩點以後的時刻用 son las，再用 de la noche 說明時段。
+    note: 「**Son las diez** de la noche」：除了一點用 es la una，其他鐘點都用 son las，再用 de la noche 說明時段。
   - grammarId: contractions-al-del
     note: 「hablan **del** tiempo, **de los** precios」：de 和 el 要縮合成 del，de 和 los 則分開寫。
 questions:

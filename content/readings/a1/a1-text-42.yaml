@@ -14,7 +14,7 @@ paragraphs:
       zh: 那是全村唯一的一輛車，而醫院又非常遠。
   - - es: Una noche lleva allí a Rosa, una vecina que espera un bebé.
       zh: 一天夜裡，他載即將生產的鄰居蘿莎去醫院。
-    - es: "Después, los padres quieren darle las gracias y le preguntan: «¿Quieres ser el padrino?»."
+    - es: "Después, los padres del niño quieren darle las gracias y le preguntan: «¿Quieres ser el padrino?»."
       zh: 事後，孩子的父母想向他道謝，就問他：「你願意當孩子的教父嗎？」
     - es: En quince años, Fermín hace el mismo viaje treinta veces y escucha treinta veces la misma pregunta.
       zh: 十五年間，同樣的路費爾明跑了三十趟，同樣的問題也聽了三十次。

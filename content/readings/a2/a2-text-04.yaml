@@ -43,7 +43,7 @@ explanation: 朋友們多年來都把約定的時間說早半小時，好應付�
 learningPoints:
   - "**puntual** 是「準時的」；**impaciente**（沒耐心的）是 paciente 的反義詞。"
   - "描述個性的形容詞：**generoso**（大方的）、**cariñoso**（親切熱情的）、**vago**（懶惰的）、**sincero**（坦誠的）。"
-  - "**a tiempo** 是「及時、來得及」；**a partir de ahora** 是「從現在起」。"
+  - "**a tiempo** 是「準時、來得及」；**a partir de ahora** 是「從現在起」。"
   - "**sentirse fatal** 是口語的「感覺糟透了」，可以指身體，也可以指心情。"
 grammarNotes:
   - grammarId: ser-vs-estar-quality-state
@@ -76,4 +76,4 @@ questions:
       - Cenar con la hermana de Nacho.
       - Llegar al cine a las siete y media.
     evidence: vamos al cine y tu entrada la pagamos nosotros
-    explanation: 朋友要幫他付電影票，也就是請他看電影。他的姊姊只是說出他想改變的人；電影真的是七點開始，不是七點半。
+    explanation: 朋友要幫他付電影票，也就是請他看電影。信裡提到他姊姊，只是因為她透露了他想改掉遲到的毛病；電影真的是七點開始，不是七點半。

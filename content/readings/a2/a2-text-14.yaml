@@ -14,7 +14,7 @@ paragraphs:
   - - es: El corcho es como un abrigo que protege al árbol del frío, del calor e incluso del fuego.
       zh: 軟木就像一件外套，替樹擋住寒冷、炎熱，甚至還能防火。
     - es: Antonio Vega lo saca a mano, con un hacha, igual que su abuelo.
-      zh: 安東尼奧．維加和他爺爺一樣，拿斧頭用手工把軟木剝下來。
+      zh: 安東尼奧．維加和他爺爺一樣，靠一把斧頭，親手把軟木剝下來。
     - es: «Hay que trabajar con mucho cuidado», explica.
       zh: 「做這份工作必須非常小心。」他解釋。
     - es: «Si lo haces bien, el árbol no sufre y el corcho vuelve a crecer».
@@ -33,7 +33,7 @@ paragraphs:
       zh: 「這些不是為我自己種的。」他說。
     - es: «Los míos los plantó alguien que no me conocía».
       zh: 「我現在採的這些，也是某個不認識我的人種下的。」
-explanation: 這篇報導從遊客的誤會說起，介紹軟木塞的來源。軟木是栓皮櫟的樹皮，採收時不必砍樹；西班牙的產量僅次於葡萄牙，主要產地在安達魯西亞和埃斯特雷馬杜拉。文中有好幾個數字，要分清楚哪個是採收的間隔、哪個是樹齡、哪個是人的年紀。
+explanation: 這篇報導從遊客的誤會說起，介紹軟木塞的來源。軟木是軟木橡樹的樹皮，採收時不必砍樹；西班牙的產量僅次於葡萄牙，主要產地在安達魯西亞和埃斯特雷馬杜拉。文中有好幾個數字，要分清楚哪個是採收的間隔、哪個是樹齡、哪個是人的年紀。
 learningPoints:
   - "**corcho** 是「軟木、軟木塞」，**tronco** 是「樹幹」，**bosque** 是「森林」。"
   - "**en realidad** 是「其實」，常用來更正前面的錯誤想法。"

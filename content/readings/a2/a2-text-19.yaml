@@ -14,7 +14,7 @@ paragraphs:
     - es: He mirado detrás de mí y no había nadie.
       zh: 我回頭看了看，後面沒有人。
     - es: Le he contestado bastante mal y los dos hemos viajado de pie, al lado de un asiento vacío.
-      zh: 我回話的口氣很差，結果我們兩個人就站在一個空位旁邊，一路站著。
+      zh: 我回話的口氣很差，結果我們兩個人一路都站在一個空位旁邊。
     - es: ¿Tan viejo parezco?
       zh: 我看起來有那麼老嗎？
     - es: Joaquín (Zaragoza)

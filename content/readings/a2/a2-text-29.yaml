@@ -9,7 +9,7 @@ paragraphs:
       zh: 塞哥維亞最受歡迎的表演不收門票，早上八點開演，而且非常吵。
     - es: Son las obras de un nuevo aparcamiento.
       zh: 那是一座新停車場的工地。
-    - es: Cada día, unos veinte jubilados van a verlas con las manos en la espalda.
+    - es: Cada día, unos veinte jubilados van a verlas con las manos a la espalda.
       zh: 每天都有二十來位退休人士背著手前去觀看。
   - - es: Al principio había una valla muy alta y tenían que mirar por la entrada de los camiones.
       zh: 起初工地圍著很高的圍籬，他們只能從卡車的出入口往裡看。
@@ -56,7 +56,7 @@ questions:
     evidence: Era peligroso, y por eso Miriam Sanz, la ingeniera, mandó abrir seis ventanas
     explanation: 大家原本站在卡車出入口看，太危險了，工程師才請人開窗。這和採光無關；觀看是免費的，文中的 entrada 指出入口，不是門票。
   - id: a2-text-29-q2
-    prompt: ¿Qué dice el texto de Eusebio?
+    prompt: ¿Qué dice el texto sobre Eusebio?
     answer: Da consejos sobre un trabajo que no era el suyo.
     distractors:
       - Trabajó muchos años construyendo casas y puentes.

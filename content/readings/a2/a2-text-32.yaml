@@ -30,7 +30,7 @@ paragraphs:
     - es: Eso sí, llévelas en una caja, porque a nadie le gusta encontrarse en el ascensor a un vecino con tres cuchillos en la mano.
       zh: 不過請務必用盒子裝好，因為沒有人想在電梯裡遇到手拿三把刀的鄰居。
   - - es: A la señora del balcón le debo un euro.
-      zh: 陽台上的那位太太，我還欠您一歐元。
+      zh: 至於陽台上的那位太太，我還欠她一歐元。
     - es: Camilo, el de la flauta
       zh: 吹笛子的卡米洛
 explanation: 新社區的居民把磨刀師傅當成了街頭藝人，他只好貼出啟事自我介紹。西班牙的磨刀師傅傳統上沿街吹著小排笛招攬生意，就像台灣從前「修理紗窗」的廣播，老一輩一聽就知道是誰來了。讀服務類的啟事時，要找出服務內容、價格，以及時間無法配合時的替代辦法。

@@ -26,7 +26,7 @@ paragraphs:
   - - es: ¿Te da un poco de miedo?
       zh: 有點害怕嗎？
     - es: Pregúntale a Miguel, el mecánico de la esquina, que llevaba el pelo por la cintura desde los dieciocho años.
-      zh: 去問問街角的修車師傅米格爾吧，他從十八歲起就留著及腰的長髮。
+      zh: 去問問街角的修車師傅米格爾吧，他原本從十八歲起就一直留著及腰的長髮。
     - es: El año pasado se sentó aquí con los ojos cerrados y le temblaban las piernas.
       zh: 去年他坐在這裡，緊閉雙眼，兩腿直發抖。
     - es: Ahora dice que pasa frío en el cuello y que no sabía que tenía las orejas tan grandes.
@@ -67,7 +67,7 @@ questions:
     evidence: ven con el pelo completamente seco, porque húmedo se estropea en el sobre
     explanation: 濕的頭髮寄送時會壞掉，所以一定要全乾。白頭髮不但可以捐，而且很缺；直髮或鬈髮都沒有關係。
   - id: a2-text-43-q3
-    prompt: ¿Qué dice el aviso de Miguel?
+    prompt: ¿Qué dice el aviso sobre Miguel?
     answer: Que piensa regalar su pelo otra vez.
     distractors:
       - Que ahora va a la peluquería cada mes.

@@ -13,8 +13,8 @@ paragraphs:
       zh: 我以為是巧克力，結果是豆子。
     - es: ¡Judías rojas con azúcar!
       zh: 加了糖的紅豆！
-    - es: En mi casa las judías se comen con chorizo, con ajo y con mucho pan, así que no pude terminarlo.
-      zh: 在我們家，豆子是配臘腸、大蒜和很多麵包吃的，所以我實在吃不完。
+    - es: En mi casa las judías se comen con chorizo, con ajo y con mucho pan, así que no pude terminar el pastel.
+      zh: 在我們家，豆子是配臘腸、大蒜和很多麵包吃的，所以那個點心我實在吃不完。
   - - es: Esa noche se lo conté a Paloma, mi compañera de piso, que es taiwanesa y estudia español.
       zh: 那天晚上，我把這件事告訴室友帕洛瑪，她是台灣人，正在學西班牙文。
     - es: Para enseñarle un postre «normal», le preparé arroz con leche, con su canela y su piel de limón.
@@ -43,7 +43,7 @@ learningPoints:
   - "**poner cara** 是「露出某種表情」；**hacer un trato** 是「做個約定」。"
 grammarNotes:
   - grammarId: preterite-irregular
-    note: 「no **pude** terminarlo」「**puso** la misma cara」「**hicimos** un trato」：poder、poner 和 hacer 的簡單過去式都是不規則變化。
+    note: 「no **pude** terminar el pastel」「**puso** la misma cara」「**hicimos** un trato」：poder、poner 和 hacer 的簡單過去式都是不規則變化。
   - grammarId: temporal-antes-despues-infinitive
     note: 「**Antes de decir** «no me gusta»」：antes de 後面接原形動詞。
   - grammarId: ya-todavia

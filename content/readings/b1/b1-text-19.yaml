@@ -19,16 +19,16 @@ paragraphs:
       zh: 醫師一週來幾天、公車值不值得繼續開，也都是看這個數字決定的。
     - es: Ahora mismo somos noventa y ocho, y nos han avisado de que, si en enero no llegamos a cien, el autobús dejará de pasar a diario.
       zh: 我們目前是九十八人，而且已經接到通知：如果一月還不到一百人，公車就不會再天天來了。
-    - es: A ti no te afectará, porque tienes coche, pero Aurelio lo coge cada mañana para visitar a su mujer en la residencia.
+    - es: A ti no te afectará, porque tienes coche, pero Aurelio coge ese autobús cada mañana para visitar a su mujer en la residencia.
       zh: 你有車，不會受影響，可是奧雷利歐每天早上都要搭那班車去安養院看他太太。
-  - - es: Inés me ha contado por qué no lo has hecho todavía.
-      zh: 伊內絲跟我說了你為什麼到現在還沒辦。
+  - - es: Inés me ha contado por qué todavía no te has empadronado aquí.
+      zh: 伊內絲跟我說了你為什麼到現在還沒把戶籍遷過來。
     - es: Yo pensaba que era para poder aparcar en tu antiguo barrio, pero dice que te da pena borrarte de la casa donde naciste.
       zh: 我原本以為你是為了能在以前住的那一區停車，但她說，你是捨不得把名字從出生的那個家遷走。
     - es: Lo entiendo, y nadie te pide que dejes de ser madrileño ni que cambies de equipo.
       zh: 這我能理解，也沒有人要你從此不當馬德里人，或是改支持別的球隊。
     - es: Piensa solo que Madrid tiene más de tres millones de habitantes y no creo que note la diferencia.
-      zh: 你只要想想，馬德里有三百多萬人，我不認為它會察覺有什麼不同。
+      zh: 你只要想想，馬德里有三百多萬人，少了你們，我看也感覺不出差別。
     - es: Aquí, en cambio, seríais la mayor subida de población desde que nacieron los gemelos del panadero.
       zh: 在我們這裡，你們卻會是麵包師傅家的雙胞胎出生以來，最大的一次人口成長。
   - - es: El trámite es gratuito y se hace en diez minutos.

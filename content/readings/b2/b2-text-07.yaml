@@ -24,13 +24,13 @@ paragraphs:
   - - es: Varios de los afectados nos han contestado que ya tienen trabajo y que el título no les hace ninguna falta.
       zh: 有幾位當事人回覆說，他們已經有工作，完全不需要這張文憑。
     - es: Sin embargo, todos recordaban la nota exacta que sacaron, y más de uno sigue soñando que llega tarde a aquel examen.
-      zh: 然而，他們個個都記得自己當年究竟考了幾分，還有不只一位至今仍會夢見那場考試遲到。
+      zh: 然而，他們個個都記得自己當年究竟考了幾分，而且不只一位到現在還會夢見自己趕不上那場考試。
     - es: Otros preguntan si, en atención a su edad, no podríamos corregir con algo más de generosidad.
       zh: 另一些人則問，看在他們年紀的分上，批改時能不能寬鬆一點。
     - es: La respuesta es que tendrán todas las tutorías que necesiten, pero los criterios de calificación serán los mismos que para los demás.
       zh: 我們的答覆是：個別輔導要多少有多少，但評分標準和其他學生一樣。
     - es: Nadie espera veinte años para que le regalen un aprobado.
-      zh: 沒有人等了二十年，是為了等一個別人奉送的及格。
+      zh: 都等了二十年，誰也不會想要一個別人送的及格。
   - - es: Las solicitudes se presentarán en secretaría antes de que termine junio.
       zh: 申請書請於六月底前送交本校行政辦公室。
     - es: No se publicará ninguna lista con los nombres de los admitidos, ya que algunos tienen hijos en el centro y prefieren darles la noticia personalmente.
