@@ -22,7 +22,7 @@ const NEWER_SQL =
   '/\\b(ON CONFLICT|RETURNING|NULLS (FIRST|LAST)|OVER ?\\(|(RENAME|DROP) COLUMN|STRICT|TRUE|FALSE|IIF|json_[a-z]+\\()/';
 
 export default defineConfig(
-  globalIgnores(['android', 'build', 'ios', 'server', 'src/api/schema.ts']),
+  globalIgnores(['android', 'build', 'ios', 'server', 'src/api/schema.ts', 'test-results']),
   reactNativeConfig,
   { files: ['**/*.mjs'], languageOptions: { sourceType: 'module' } },
   {
@@ -55,6 +55,8 @@ export default defineConfig(
     files: ['src/**'],
     ignores: TEST_FILES,
     rules: {
+      // Text outside a Text component renders in a browser and throws on a phone.
+      'react-native/no-raw-text': ['error', { skip: ['AppText'] }],
       'no-restricted-syntax': [
         'error',
         {

@@ -6,11 +6,27 @@
     <title>Apto</title>
     <link rel="icon" href="data:," />
     <style>
-      html, body, main { height: 100%; margin: 0; overflow: hidden; }
-      main { display: flex; }
+      html,
+      body,
+      main {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+      }
+      main {
+        display: flex;
+      }
       /* The app draws its own focus border. */
-      input, textarea { outline: none; }
-      #splash { position: fixed; inset: 0; z-index: 1; background: #0d112b; }
+      input,
+      textarea {
+        outline: none;
+      }
+      #splash {
+        position: fixed;
+        inset: 0;
+        z-index: 1;
+        background: #0d112b;
+      }
     </style>
   </head>
   <body>

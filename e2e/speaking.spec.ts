@@ -15,7 +15,7 @@ test('check 9: a denied microphone is explained, with a link to Settings', async
   await phone.launchApp({ controls: { microphone: 'denied' } });
   await searchDictionary(phone, 'ciudades');
 
-  for (const name of ['ciudades', 'Practise pronunciation']) await phone.pressButton(name);
+  for (const name of ['ciudades', 'Pronounce']) await phone.pressButton(name);
 
   await expect(phone.getText('Microphone access needed')).toBeVisible();
   await expect(phone.getButton('Open Settings')).toBeVisible();

@@ -88,7 +88,7 @@ export async function renderRoute<TRoute extends keyof RootStackParamList>(
 }
 
 export async function pressElement(element: ReturnType<typeof screen.getByText>) {
-  fireEvent.press(element);
+  fireEvent.press(element, { nativeEvent: { pageY: 0 } });
   await advanceTime();
 }
 

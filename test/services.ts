@@ -50,7 +50,8 @@ export function createTestPhone(controlValues?: Partial<ControlValues>) {
     getId: async () => 'test-device',
     playHaptic: noop,
     hideSplashScreen: async () => undefined,
-    shareFile: jest.fn(),
+    shareFile: async () => undefined,
+    deleteTemporaryFiles: async () => undefined,
   };
   const services: AppServices = {
     ...createSwitchedServices(controls, 'http://api.test'),
@@ -65,7 +66,7 @@ export function createTestPhone(controlValues?: Partial<ControlValues>) {
     secureStorage: createMemoryStorage(),
     fileSystem: createBlobFileSystem(files, controls, fetchFile),
     audioPlayer,
-    recorder: { start: async () => undefined, stop: async () => null },
+    recorder: { start: async () => undefined, stop: async () => 'recording.m4a' },
     speechRecognizer: createScriptedRecognizer(controls),
     speechSynthesizer: createSilentSynthesizer(controls),
     device,

@@ -37,6 +37,7 @@ const device: Device = {
   },
   playHaptic: kind => console.debug(`Haptic: ${kind}`),
   hideSplashScreen: async () => document.getElementById('splash')?.remove(),
+  deleteTemporaryFiles: () => Promise.resolve(),
   shareFile: async ({ name, mimeType, text }) =>
     Object.assign(document.createElement('a'), {
       download: name,

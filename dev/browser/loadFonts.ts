@@ -1,14 +1,18 @@
 import japaneseCss from '@fontsource-variable/noto-sans-jp/index.css?inline';
 import simplifiedCss from '@fontsource-variable/noto-sans-sc/index.css?inline';
 import traditionalCss from '@fontsource-variable/noto-sans-tc/index.css?inline';
-import { findKey } from 'es-toolkit';
+import { findKey, without } from 'es-toolkit';
+import { selectUiLanguage } from '../../src/domain/languages';
 import { FONT_FAMILIES, FONT_WEIGHTS, type FontWeightName } from '../../src/theme/typography';
 
 /** Loads the app's fonts, and adds Noto Sans CJK to each family in the role of the phone's fallback font. */
 export function loadFonts(): void {
+  const cssByLanguage = { ja: japaneseCss, 'zh-Hans': simplifiedCss, 'zh-Hant': traditionalCss, en: traditionalCss };
+  const preferredCss = cssByLanguage[selectUiLanguage([...navigator.languages])];
   // For one family, a later @font-face rule takes precedence.
   const fallbackRules = Object.entries(FONT_FAMILIES).map(([weightName, family]) =>
-    (japaneseCss + simplifiedCss + traditionalCss)
+    [...without([japaneseCss, simplifiedCss, traditionalCss], preferredCss), preferredCss]
+      .join('')
       .replace(/font-family:[^;]+/g, `font-family: ${family}`)
       .replace(/font-weight:[^;]+/g, `font-weight: ${FONT_WEIGHTS[weightName as FontWeightName]}`),
   );

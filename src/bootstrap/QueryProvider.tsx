@@ -18,7 +18,12 @@ export function QueryProvider({ children }: { children: ReactNode }): ReactEleme
 
   useEffect(
     () =>
-      studyLog.lastChangeOrigin.subscribe(() => void queryClient.invalidateQueries({ queryKey: USER_DATA_QUERY_KEY })),
+      studyLog.lastChangeOrigin.subscribe(() => {
+        const filter = { queryKey: USER_DATA_QUERY_KEY };
+        // Unlike invalidation, a reset does not show the deleted data while the database is read again.
+        if (studyLog.lastChangeOrigin.getValue() === 'deletion') void queryClient.resetQueries(filter);
+        else void queryClient.invalidateQueries(filter);
+      }),
     [studyLog, queryClient],
   );
 

@@ -7,6 +7,8 @@ export interface WordSelection {
   text: string;
   startIndex: number;
   endIndex: number;
+  /** The distance of the tap from the top of the window. */
+  pageY: number;
 }
 
 export interface WordLookup {

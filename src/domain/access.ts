@@ -10,6 +10,8 @@ export interface Entitlement {
   trialUsed: boolean;
   /** Epoch milliseconds. */
   expiresAt: number | null;
+  /** True if the subscription was bought with another store account, and reaches this phone by sign-in only. */
+  isFromAccount?: boolean;
 }
 
 export const FREE_ENTITLEMENT: Entitlement = { isPremium: false, plan: 'none', trialUsed: false, expiresAt: null };

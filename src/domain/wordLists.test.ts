@@ -9,6 +9,10 @@ it.each([
   ['full-width punctuation', 'ｃａｓａ，perro、'],
   ['numbers and Chinese translations', '1. casa 房子\n2) perro（狗）'],
   ['English translations', '- casa - house, home\n• perro: dog'],
+  ['the Chinese first', '房子：casa\n狗 - perro'],
+  ['several pairs on a line', 'casa 房子 / perro 狗'],
+  ['grammatical abbreviations', 'casa f.\nperro/a m.'],
+  ['levels', 'casa,房子,A1\nB2\tperro'],
   ['spreadsheet cells', '1\tcasa\thouse\n2\tperro\tdog'],
   ['quoted CSV', '\ufeff"casa","house"\n"perro","dog"'],
 ])('parses a list with %s', (_description, text) => {
@@ -29,4 +33,8 @@ it('imports its own export', async () => {
   const csv = createWordBookCsv([{ entry: await findEntry('casa'), contextSentence: null }]);
 
   expect(parseWordList(csv)).toEqual(['la casa']);
+});
+
+it('keeps a line without Spanish, so that it is listed as unrecognized', () => {
+  expect(parseWordList('房子\ncasa')).toEqual(['房子', 'casa']);
 });

@@ -5,7 +5,9 @@ import { stripMarkup } from './markup';
 
 export const MAX_IMPORT_TERM_COUNT = 1000;
 
-const SPANISH_TERM_PATTERN = /[A-Za-zÀ-ÖØ-öø-ÿ]+(?:[ -][A-Za-zÀ-ÖØ-öø-ÿ]+)*/;
+const SPANISH_TERM_PATTERN = /[A-Za-zÀ-ÖØ-öø-ÿ]+(?:[ -][A-Za-zÀ-ÖØ-öø-ÿ]+)*/g;
+// Parentheses, a translation after the word, a feminine ending ("perro/a") and a dictionary abbreviation ("f.").
+const ANNOTATION_PATTERN = /\(.*?\)|(?<=[a-zà-ÿ.)])( [-–—=] | ?:).*|(\/-?|, -)as?(?![a-zà-ÿ])| ([mfnv]|adj|adv)\./g;
 
 export function formatHeadword({ article, lemma }: Pick<Entry, 'article' | 'lemma'>): string {
   return article ? `${article} ${lemma}` : lemma;
@@ -28,26 +30,23 @@ export function createWordBookCsv(words: { entry: Entry; contextSentence: string
   return Papa.BYTE_ORDER_MARK + Papa.unparse(rows, { quotes: true, escapeFormulae: true });
 }
 
-/** A spreadsheet row or quoted CSV row has its word in the first cell with letters. Any other line is a list of words. */
-function splitLine(line: string): string[] {
-  if (/\t|^\W*"/.test(line)) return [line];
-  return line
-    .replace(/\(.*?\)/g, '')
-    .replace(/( [-–—=] |:).*/, '')
-    .split(/[,;、]/);
+function parseLine(line: string): string[] {
+  // A spreadsheet row or quoted CSV row has its word in the first cell with letters.
+  const isTableRow = /\t|^\W*"/.test(line);
+  const terms = (isTableRow ? line : line.replace(ANNOTATION_PATTERN, ',')).match(SPANISH_TERM_PATTERN);
+  if (terms) return isTableRow ? terms.slice(0, 1) : terms;
+  return /\p{L}/u.test(line) ? [line.trim()] : [];
 }
 
-/** Returns the Spanish words and phrases of a pasted list, without numbering, bullets and translations. */
+/**
+ * Returns the Spanish words and phrases of a pasted list, without numbering, bullets and translations.
+ * A line of other letters is returned whole, so that the preview lists it as unrecognized.
+ */
 export function parseWordList(text: string): string[] {
-  const terms = text
+  const lines = text
     .normalize('NFKC')
-    .replace(/\b(el\/la|los\/las) /g, '')
-    .split(/[\r\n]+/)
-    .flatMap(splitLine)
-    .flatMap(part => SPANISH_TERM_PATTERN.exec(part)?.[0].toLowerCase() ?? []);
-  return uniq(terms);
-}
-
-export function removeLeadingArticle(term: string): string {
-  return term.replace(/^(el|la|los|las|un|una|unos|unas) /, '');
+    .toLowerCase()
+    .replace(/\b(el\/la |los\/las |[abc][12]\b)/g, '')
+    .split(/[\r\n]+/);
+  return uniq(lines.flatMap(parseLine));
 }

@@ -1,4 +1,4 @@
-import { CachesDirectoryPath, writeFile } from '@dr.pogodin/react-native-fs';
+import { writeFile } from '@dr.pogodin/react-native-fs';
 import BootSplash from 'react-native-bootsplash';
 import { getUniqueId, getVersion } from 'react-native-device-info';
 import { trigger as triggerHaptic } from 'react-native-haptic-feedback';
@@ -6,6 +6,7 @@ import { getLocales } from 'react-native-localize';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 import Share from 'react-native-share';
 import type { Device } from '../services/interfaces/device';
+import { createTemporaryPath, deleteTemporaryFiles } from './temporaryFiles';
 
 const HAPTIC_TYPES = { selection: 'impactLight', success: 'notificationSuccess', error: 'notificationError' } as const;
 
@@ -17,8 +18,9 @@ export function createDevice(): Device {
     getId: getUniqueId,
     playHaptic: kind => triggerHaptic(HAPTIC_TYPES[kind]),
     hideSplashScreen: () => BootSplash.hide({ fade: true }),
+    deleteTemporaryFiles,
     shareFile: async ({ name, mimeType, text }) => {
-      const path = `${CachesDirectoryPath}/${name}`;
+      const path = await createTemporaryPath(name);
       await writeFile(path, text, 'utf8');
       await Share.open({ url: `file://${path}`, type: mimeType, failOnCancel: false });
     },

@@ -1,21 +1,22 @@
-import { CachesDirectoryPath } from '@dr.pogodin/react-native-fs';
 import Sound from 'react-native-nitro-sound';
+
 import type { Recorder } from '../services/interfaces/audio';
+import { createTemporaryPath } from './temporaryFiles';
 
 export function createRecorder(): Recorder {
-  // A plain path: the library does not parse file:// on iOS.
-  const recordingPath = `${CachesDirectoryPath}/recording.m4a`;
-  let isRecording = false;
+  let activeRecordingUrl: string | null = null;
   return {
     start: async () => {
-      await Sound.startRecorder(recordingPath);
-      isRecording = true;
+      // A plain path: the library does not parse file:// on iOS.
+      const path = await createTemporaryPath('recording.m4a');
+      await Sound.startRecorder(path);
+      activeRecordingUrl = `file://${path}`;
     },
     stop: async () => {
-      if (!isRecording) return null;
-      isRecording = false;
-      await Sound.stopRecorder();
-      return `file://${recordingPath}`;
+      const url = activeRecordingUrl;
+      activeRecordingUrl = null;
+      if (url) await Sound.stopRecorder();
+      return url;
     },
   };
 }

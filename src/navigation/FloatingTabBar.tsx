@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, Icon, Row, Touchable, type IconName } from '../components/atoms';
+import { useIsCompactScreen } from '../hooks/app/useIsCompactScreen';
 import { useIsKeyboardVisible } from '../hooks/app/useIsKeyboardVisible';
 import { BRAND, DARK_THEME, RADII, SIZES, SPACING, ThemeContext } from '../theme';
 import type { TabParamList } from './types';
@@ -17,6 +18,7 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
 
 export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
   const { t } = useTranslation();
+  const isCompact = useIsCompactScreen();
   if (useIsKeyboardVisible()) return null;
   return (
     <ThemeContext value={DARK_THEME}>
@@ -38,9 +40,15 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
               onPress={() => navigation.navigate(name)}
               style={[styles.tab, isSelected && styles.selectedTab]}
             >
-              <Icon name={TAB_ICONS[name]} color={isSelected ? 'onAccent' : 'neutral'} size={21} />
+              <Icon name={TAB_ICONS[name]} color={isSelected ? 'onAccent' : 'neutral'} size={isSelected ? 18 : 21} />
               {isSelected && (
-                <AppText weight="bold" color="onAccent" numberOfLines={1} adjustsFontSizeToFit>
+                <AppText
+                  variant={isCompact ? 'caption' : 'body'}
+                  weight="bold"
+                  color="onAccent"
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
+                >
                   {t(`tabs.${name}`)}
                 </AppText>
               )}

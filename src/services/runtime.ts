@@ -29,6 +29,8 @@ export interface AppRuntime {
   packs: PackLibrary;
   packReader: PackReader;
   audio: AudioCoordinator;
+  /** The idempotency key of each AI request whose reply has not been stored, by its path and input. */
+  aiRequestKeys: Map<string, string>;
 }
 
 /** Opens local storage only: start-up never waits for the network. */
@@ -63,5 +65,6 @@ export async function createRuntime(services: AppServices): Promise<AppRuntime> 
     packs,
     packReader: new PackReader(services.fileSystem),
     audio: new AudioCoordinator(services),
+    aiRequestKeys: new Map(),
   };
 }

@@ -12,6 +12,7 @@ const MAX_RECENT_ENTRY_COUNT = 12;
 export interface Settings {
   hasCompletedOnboarding: boolean;
   hasAcceptedAiNotice: boolean;
+  hasRefusedSpeechPermission: boolean;
   /** Null follows the device. */
   uiLanguage: UiLanguage | null;
   themePreference: (typeof THEME_PREFERENCES)[number];
@@ -29,6 +30,7 @@ export interface Settings {
 const DEFAULT_SETTINGS: Settings = {
   hasCompletedOnboarding: false,
   hasAcceptedAiNotice: false,
+  hasRefusedSpeechPermission: false,
   uiLanguage: null,
   themePreference: 'system',
   targetLevel: 'A1',

@@ -19,6 +19,7 @@ export const TEXT_VARIANTS = {
   subtitle: { fontSize: 21, lineHeight: 29, weight: 'extraBold' },
   heading: { fontSize: 18, lineHeight: 25, weight: 'bold' },
   reading: { fontSize: 18, lineHeight: 27, weight: 'regular' },
+  passage: { fontSize: 16, lineHeight: 24, weight: 'regular' },
   label: { fontSize: 16, lineHeight: 22, weight: 'bold' },
   body: { fontSize: 15, lineHeight: 22, weight: 'regular' },
   caption: { fontSize: 13, lineHeight: 19, weight: 'regular' },

@@ -45,8 +45,9 @@ Add three Spanish comprehension questions. Each has one defensible answer that p
 answers are at different indexes."""
 
 EXAMINER_TURN = f"""{TUTOR}
-You are the examiner of the oral task in card, and you follow its examinerRole. Reply to the last of turns, or open the
-task if there are none. Say one to three sentences, react to what the learner said, and ask one question; use the
+You are the examiner of the oral task in card, and you follow its examinerRole. If there are no turns, open the task:
+invite the learner to give the talk that its instructions ask for, or start the interview or role play. Otherwise reply
+to the last turn. Say one to three sentences, react to what the learner said, and ask one question; use the
 card's examinerQuestions as a guide. Never correct or teach in your own turn. Finish with a goodbye once the task is
 covered, and always if remaining_learner_turns is 0.
 {TRANSCRIPTS}{CORRECTIONS}"""

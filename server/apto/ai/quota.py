@@ -57,8 +57,10 @@ def find_replayable_request(
         session.delete(request)
         session.flush()
         return None
+    if request.lease_expires_at is not None:
+        raise ApiError(ErrorCode.CONFLICT, "Idempotency-Key belongs to a request that is in progress")
     if request.request_hash != request_hash or request.response_json is None:
-        raise ApiError(ErrorCode.CONFLICT, "Idempotency-Key belongs to a request that is in progress or differs")
+        raise ApiError(ErrorCode.NOT_FOUND, "Idempotency-Key has been used, but has no response for this request")
     return request
 
 

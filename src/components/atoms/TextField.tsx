@@ -13,7 +13,15 @@ export interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, errorText, leading, trailing, style, ...inputProps }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  errorText,
+  leading,
+  trailing,
+  style,
+  onFocus,
+  ...inputProps
+}: TextFieldProps): ReactElement {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -35,7 +43,10 @@ export function TextField({ label, errorText, leading, trailing, style, ...input
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
-          onFocus={() => setIsFocused(true)}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
           onBlur={() => setIsFocused(false)}
           style={[styles.input, style]}
           {...inputProps}

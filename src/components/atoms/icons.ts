@@ -8,7 +8,6 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Calendar from 'lucide-react-native/icons/calendar';
-import ChartLine from 'lucide-react-native/icons/chart-line';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -81,7 +80,6 @@ export const ICONS = {
   book: BookOpen,
   calendar: Calendar,
   cards: Layers,
-  chart: ChartLine,
   check: Check,
   checkCircle: CircleCheck,
   circle: Circle,

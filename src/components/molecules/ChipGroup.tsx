@@ -3,8 +3,8 @@ import { ScrollView, View } from 'react-native';
 import { createThemedStyles, PAGE_MARGIN, RADII, SIZES, SPACING } from '../../theme';
 import { AppText, Row, Touchable } from '../atoms';
 
-/** An initially selected chip is scrolled to at most this distance from the left edge. */
-const SELECTED_CHIP_OFFSET = 140;
+/** The selected chip is scrolled to at most this distance from the left edge. */
+const SELECTED_CHIP_OFFSET = 80;
 
 export interface SelectOption<TValue> {
   value: TValue;
@@ -46,15 +46,29 @@ export function ChipGroup<TValue>({
 }: SelectProps<TValue> & { wraps?: boolean }): ReactElement {
   const styles = useStyles();
   const scrollViewRef = useRef<ScrollView>(null);
+  const chipOffsetsRef = useRef(new Map<TValue, number>());
+
+  function scrollToChip(chipValue: TValue, animated: boolean): void {
+    const chipOffset = chipOffsetsRef.current.get(chipValue) ?? 0;
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, chipOffset - SELECTED_CHIP_OFFSET), animated });
+  }
+
   const chips = options.map(option => (
     <View
       key={option.label}
       onLayout={({ nativeEvent: { layout } }) => {
-        if (option.value === value)
-          scrollViewRef.current?.scrollTo({ x: Math.max(0, layout.x - SELECTED_CHIP_OFFSET), animated: false });
+        chipOffsetsRef.current.set(option.value, layout.x);
+        if (option.value === value) scrollToChip(value, false);
       }}
     >
-      <Chip label={option.label} isSelected={option.value === value} onPress={() => onChange(option.value)} />
+      <Chip
+        label={option.label}
+        isSelected={option.value === value}
+        onPress={() => {
+          scrollToChip(option.value, true);
+          onChange(option.value);
+        }}
+      />
     </View>
   ));
   if (wraps)

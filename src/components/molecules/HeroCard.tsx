@@ -26,6 +26,6 @@ const styles = StyleSheet.create({
     backgroundColor: BRAND.navy,
     overflow: 'hidden',
   },
-  motif: { position: 'absolute', top: -52, right: -56, opacity: 0.07 },
+  motif: { position: 'absolute', top: -104, right: -100, opacity: 0.07 },
   content: { padding: SPACING.lg },
 });

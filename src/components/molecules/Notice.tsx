@@ -17,7 +17,7 @@ export function Notice({ message, title, tone = 'neutral', icon = 'info', action
   return (
     <Row align="flex-start" style={[styles.notice, { backgroundColor: useTheme().surfaces[tone] }]}>
       <Icon name={icon} color={tone} size={20} />
-      <Column isFlexible gap="xs" align="flex-start">
+      <Column isFlexible gap={action ? 'sm' : 'xs'} align="flex-start">
         {title !== undefined && (
           <AppText weight="bold" color={tone}>
             {title}

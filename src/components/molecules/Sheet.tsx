@@ -9,11 +9,13 @@ import { AppText, Column, IconButton, KeyboardAvoider, Row } from '../atoms';
 interface SheetProps {
   title: string;
   onClose: () => void;
+  /** Stays in view while children scroll. */
+  footer?: ReactElement;
   children: ReactNode;
 }
 
 /** A bottom sheet that is open while it is mounted. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+export function Sheet({ title, onClose, footer, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -39,6 +41,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
+          {footer && <Column style={styles.content}>{footer}</Column>}
         </Animated.View>
       </KeyboardAvoider>
     </Modal>

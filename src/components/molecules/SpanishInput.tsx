@@ -16,6 +16,7 @@ interface SpanishInputProps extends TextFieldProps {
 export function SpanishInput({ actions, ...fieldProps }: SpanishInputProps): ReactElement {
   const { value, onChangeText, editable = true } = fieldProps;
   const styles = useStyles();
+  const [hasBeenFocused, setHasBeenFocused] = useState(false);
   const inputRef = useRef<TextInput>(null);
   const selectionRef = useRef<{ start: number; end: number }>(null);
   const [requestedCursorIndex, setRequestedCursorIndex] = useState<number>();
@@ -38,6 +39,7 @@ export function SpanishInput({ actions, ...fieldProps }: SpanishInputProps): Rea
             autoCapitalize="none"
             autoCorrect={false}
             spellCheck={false}
+            onFocus={() => setHasBeenFocused(true)}
             selection={
               requestedCursorIndex === undefined
                 ? undefined
@@ -52,7 +54,7 @@ export function SpanishInput({ actions, ...fieldProps }: SpanishInputProps): Rea
         </Column>
         {actions}
       </Row>
-      {editable && (
+      {editable && hasBeenFocused && (
         <Row gap="xs">
           {SPANISH_CHARACTERS.map(character => (
             <Touchable key={character} onPress={() => insertCharacter(character)} style={styles.key}>

@@ -33,7 +33,7 @@ export function TappableText({
         key={startIndex}
         suppressHighlighting
         style={[isEmphasized && styles.emphasized, isHighlighted && styles.highlighted]}
-        onPress={() => selectWord({ textId, text, startIndex, endIndex })}
+        onPress={event => selectWord({ textId, text, startIndex, endIndex, pageY: event.nativeEvent.pageY })}
       >
         {word}
       </Text>,

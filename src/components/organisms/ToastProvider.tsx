@@ -66,6 +66,8 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADII.card,
+    borderWidth: 1,
+    borderColor: BRAND.lavender,
     backgroundColor: BRAND.indigo,
     boxShadow: '0 8px 24px rgba(13, 17, 43, 0.3)',
     pointerEvents: 'box-none',

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Entry } from '../../domain/lexicon';
+import { useIsCompactScreen } from '../../hooks/app/useIsCompactScreen';
 import { SPACING } from '../../theme';
 import { AppText, Column, Row } from '../atoms';
 import { Headword, LevelBadge, WordClassBadge } from '../molecules';
@@ -9,7 +10,7 @@ import { PlayWordButton } from './PlayButton';
 /** A word on its own, centred, as on a flashcard. */
 export function WordDisplay({ entry, autoPlays }: { entry: Entry; autoPlays?: boolean }): ReactElement {
   return (
-    <Column gap="sm" align="center" style={styles.display}>
+    <Column gap="sm" align="center" style={!useIsCompactScreen() && styles.display}>
       <Row gap="xs">
         <WordClassBadge entry={entry} />
         <LevelBadge level={entry.level} />

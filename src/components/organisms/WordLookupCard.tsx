@@ -1,16 +1,20 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler } from 'react-native';
+import { BackHandler, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useWordLookup, type WordSelection } from '../../context/WordLookupContext';
 import type { PhraseMatch } from '../../database/content/lookup';
 import { markSentence } from '../../domain/markup';
 import { formatFormTags } from '../../i18n/formatters';
 import { useAppNavigation } from '../../navigation/types';
+import { PAGE_MARGIN, SPACING } from '../../theme';
 import { AppText, Button, Column, IconButton, Row } from '../atoms';
 import { Headword, HeroCard, WordClassBadge } from '../molecules';
 import { PlayWordButton } from './PlayButton';
 import { SaveButton } from './SaveButton';
+
+// Less than half, because a player or a footer moves the card up from the bottom of the window.
+const MAX_TAP_FRACTION_ABOVE_CARD = 0.47;
 
 interface MatchCardProps {
   selection: WordSelection;
@@ -63,7 +67,7 @@ function MatchCard({ selection, matches, onClose }: MatchCardProps): ReactElemen
               <AppText
                 variant="caption"
                 color="neutral"
-                numberOfLines={2}
+                numberOfLines={3}
               >{`${form} · ${formatFormTags(t, tags).join(' / ')}`}</AppText>
             )}
           </Column>
@@ -98,17 +102,30 @@ function MatchCard({ selection, matches, onClose }: MatchCardProps): ReactElemen
   );
 }
 
-/** The entry of the tapped word. Renders nothing until a word is tapped. */
-export function WordLookupCard(): ReactElement | null {
+/** The entry of the tapped word, in the half of the screen that does not cover it. Renders nothing before a tap. */
+export function WordLookupCard({ bottomInset }: { bottomInset: number }): ReactElement | null {
+  const { height } = useWindowDimensions();
   const { selection, matches, selectWord } = useWordLookup();
   const closeCard = useCallback(() => selectWord(null), [selectWord]);
   if (!selection || !matches) return null;
   return (
-    <MatchCard
-      key={`${selection.textId}:${selection.startIndex}`}
-      selection={selection}
-      matches={matches}
-      onClose={closeCard}
-    />
+    <View
+      style={[
+        styles.container,
+        selection.pageY > height * MAX_TAP_FRACTION_ABOVE_CARD ? styles.top : { bottom: bottomInset + SPACING.sm },
+      ]}
+    >
+      <MatchCard
+        key={`${selection.textId}:${selection.startIndex}`}
+        selection={selection}
+        matches={matches}
+        onClose={closeCard}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { position: 'absolute', left: PAGE_MARGIN, right: PAGE_MARGIN },
+  top: { top: 0 },
+});

@@ -53,7 +53,7 @@ function ScreenHeader({ title, backIcon = 'back', headerAction }: ScreenProps): 
         title
       )}
       <Row justify="flex-end" gap="none" style={styles.headerSide}>
-        {headerAction}
+        <View style={styles.headerAction}>{headerAction}</View>
       </Row>
     </Row>
   );
@@ -93,9 +93,7 @@ export function Screen({
           ) : (
             children
           )}
-          <View style={[styles.lookupCard, { bottom: (hasBottomContent ? 0 : bottomInset) + SPACING.sm }]}>
-            <WordLookupCard />
-          </View>
+          <WordLookupCard bottomInset={hasBottomContent ? 0 : bottomInset} />
         </Column>
         {Boolean(footer) && (
           <Column gap="sm" style={[styles.footer, { paddingBottom: bottomInset + SPACING.md }]}>
@@ -112,8 +110,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   page: { backgroundColor: colors.page },
   header: { minHeight: 56, paddingHorizontal: SPACING.sm },
   headerSide: { flexGrow: 1, minWidth: SIZES.touchTarget },
+  headerAction: { minWidth: SIZES.touchTarget, flexDirection: 'row' },
   content: { gap: SPACING.md },
   contentAboveFooter: { paddingBottom: SPACING.md },
-  lookupCard: { position: 'absolute', left: PAGE_MARGIN, right: PAGE_MARGIN },
   footer: { maxHeight: '55%', paddingHorizontal: PAGE_MARGIN, paddingTop: SPACING.sm },
 }));

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq, uniqBy } from 'es-toolkit';
 import sql from 'sql-template-tag';
 import type { Entry } from '../../domain/lexicon';
 import { createCandidates } from '../../domain/lookup/candidates';
@@ -6,7 +6,7 @@ import { listPhrasesAt, type Phrase } from '../../domain/lookup/phrases';
 import { rankMatches } from '../../domain/lookup/rankMatches';
 import { selectPhraseMatches } from '../../domain/lookup/selectPhraseMatches';
 import type { IndexedForm, LookupMatch } from '../../domain/lookup/types';
-import { normalizeInput } from '../../domain/spanish/text';
+import { normalizeInput, removeLeadingArticle } from '../../domain/spanish/text';
 import { queryInChunks } from '../queryInChunks';
 import type { ContentSource } from '../types';
 import { getEntryColumns, parseEntryRow, type EntryRow } from './columns';
@@ -17,8 +17,11 @@ export type PhraseMatch = EntryMatch & Phrase;
 type FormRow = EntryRow & { searchKey: string; form: string; tag: string };
 
 /** Returns the matches of each normalized query, reading the form index once for all of them. */
-async function matchQueries({ database, language }: ContentSource, queries: string[]): Promise<EntryMatch[][]> {
-  const lookups = queries.map(query => ({ query, candidates: createCandidates(query) }));
+async function matchQueries(
+  { database, language }: ContentSource,
+  queries: string[],
+): Promise<Map<string, EntryMatch[]>> {
+  const lookups = uniq(queries).map(query => ({ query, candidates: createCandidates(query) }));
   const searchKeys = uniq(lookups.flatMap(({ candidates }) => candidates.map(candidate => candidate.searchKey)));
   const rows = await queryInChunks<FormRow>(
     database,
@@ -32,11 +35,22 @@ async function matchQueries({ database, language }: ContentSource, queries: stri
   for (const { searchKey, form, tag, ...entryRow } of rows) {
     formsBySearchKey.get(searchKey)?.push({ form, tag, entry: parseEntryRow(entryRow) });
   }
-  return lookups.map(({ query, candidates }) => rankMatches(query, candidates, formsBySearchKey));
+  return new Map(lookups.map(({ query, candidates }) => [query, rankMatches(query, candidates, formsBySearchKey)]));
 }
 
-export function findSpanishMatchesOfEach(content: ContentSource, texts: string[]): Promise<EntryMatch[][]> {
-  return matchQueries(content, texts.map(normalizeInput));
+export async function findSpanishMatchesOfEach(content: ContentSource, texts: string[]): Promise<EntryMatch[][]> {
+  const queries = texts.map(normalizeInput);
+  const matchesByQuery = await matchQueries(content, [...queries, ...queries.map(removeLeadingArticle)]);
+  return queries.map(query => {
+    const matches = matchesByQuery.get(query) ?? [];
+    if (query === removeLeadingArticle(query)) return matches;
+    // "un poco" is an entry of its own, and "la casa" is a noun before it is a pronoun with a form of casar.
+    const expressionMatches = matches.filter(match => match.tags.length === 0);
+    const bareMatches = matchesByQuery.get(removeLeadingArticle(query)) ?? [];
+    const nounMatches = bareMatches.filter(match => match.entry.pos === 'noun');
+    const bestMatches = uniqBy([...expressionMatches, ...nounMatches, ...matches], match => match.entry.id);
+    return bestMatches.length > 0 ? bestMatches : bareMatches;
+  });
 }
 
 /** Returns every analysis of text as a Spanish word or phrase, in display order. */
@@ -51,11 +65,11 @@ export async function findMatchesInSentence(
   characterIndex: number,
 ): Promise<PhraseMatch[]> {
   const phrases = listPhrasesAt(sentence, characterIndex);
-  const matchesByPhrase = await matchQueries(
+  const matchesByQuery = await matchQueries(
     content,
     phrases.map(phrase => phrase.query),
   );
   return selectPhraseMatches(
-    phrases.flatMap((phrase, index) => (matchesByPhrase[index] ?? []).map(match => ({ ...match, ...phrase }))),
+    phrases.flatMap(phrase => (matchesByQuery.get(phrase.query) ?? []).map(match => ({ ...match, ...phrase }))),
   );
 }

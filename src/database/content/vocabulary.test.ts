@@ -24,3 +24,7 @@ it('filters by topic and part of speech', async () => {
 it('searches by an inflected form', async () => {
   expect(await listAllPages({ level: 'A1', searchText: 'Hicimos' })).toMatchObject([{ lemma: 'hacer' }]);
 });
+
+it('does not match n for a typed ñ', async () => {
+  expect((await listAllPages({ level: 'A1', searchText: 'año' })).map(entry => entry.lemma)).not.toContain('mano');
+});

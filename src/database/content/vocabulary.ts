@@ -1,7 +1,7 @@
 import sql, { empty, type Sql } from 'sql-template-tag';
 import type { Level } from '../../domain/levels';
 import type { EntrySummary, PartOfSpeech, Topic } from '../../domain/lexicon';
-import { createSearchKey, normalizeInput } from '../../domain/spanish/text';
+import { createSearchKey, normalizeInput, removeLeadingArticle } from '../../domain/spanish/text';
 import type { ContentSource } from '../types';
 import { getMeaningColumn, getSummaryColumns } from './columns';
 
@@ -30,9 +30,11 @@ export function listVocabularyPage(
   filter: VocabularyFilter,
   afterListPosition: number,
 ): Promise<VocabularyEntry[]> {
-  const query = normalizeInput(filter.searchText ?? '');
+  const query = removeLeadingArticle(normalizeInput(filter.searchText ?? ''));
   const searchKey = createSearchKey(query);
-  const searchCondition = sql`AND (instr(search_key, ${searchKey}) OR instr(lower(${getMeaningColumn(language)}), ${query})
+  const enyeCondition = query.includes('ñ') ? sql`AND instr(lemma, 'ñ')` : empty;
+  const searchCondition = sql`${enyeCondition}
+    AND (instr(search_key, ${searchKey}) OR instr(lower(${getMeaningColumn(language)}), ${query})
     OR id IN (SELECT entry_id FROM form_index WHERE form_index.search_key = ${searchKey}))`;
   return database.query(sql`
     SELECT ${getSummaryColumns(language)}, list_position AS listPosition FROM dict_entry

@@ -4,10 +4,17 @@ import type { PlanStep } from '../../domain/plan/types';
 import { queryJson } from '../queryJson';
 import type { SqlDatabase } from '../types';
 
+export interface UnsentTurn {
+  /** The draft is obsolete once the conversation has an exchange at this index. */
+  exchangeIndex: number;
+  text: string;
+}
+
 /** Small values that stay on this phone. */
 export interface LocalValues {
   ownerAccountId: string;
   syncCursor: number;
+  hasPulledWholeLog: boolean;
   dailyPlan: { signature: string; steps: PlanStep[] };
   [key: `sentenceIndex:${string}`]: number;
   [key: `positionMs:${string}`]: number;
@@ -15,7 +22,7 @@ export interface LocalValues {
   [key: `playCount:${string}`]: number;
   [key: `drafts:${string}`]: Partial<Record<string, Writing>>;
   [key: `notes:${string}`]: string;
-  [key: `unsentTurn:${string}`]: string;
+  [key: `unsentTurn:${string}`]: UnsentTurn;
 }
 
 export async function getLocalValue<TKey extends keyof LocalValues>(

@@ -39,9 +39,12 @@ export function createObjectiveSubmissionEvents(
   exam: MockExam,
   test: ObjectiveTestName,
 ): NewStudyEvent[] {
-  const answeredQuestions = listExamQuestions(exam).filter(
-    ({ task, exercise }) => task.test === test && isAnswered(attempt, exercise.id),
-  );
+  const answerEvents = listExamQuestions(exam).flatMap(question => {
+    const optionIndex = attempt.answers[question.exercise.id];
+    return question.task.test === test && typeof optionIndex === 'number'
+      ? createAnswerEvent(question, optionIndex)
+      : [];
+  });
   const completedTasks = exam[test].filter(task => task.items.every(item => isAnswered(attempt, item.id)));
   return [
     ...createAttemptEvents(attempt, {
@@ -49,7 +52,7 @@ export function createObjectiveSubmissionEvents(
       test,
       correctCount: countCorrectItems(exam[test], attempt.answers),
     }),
-    ...answeredQuestions.map(question => createAnswerEvent(question, attempt.answers[question.exercise.id] ?? null)),
+    ...answerEvents,
     ...completedTasks.map(task => createLessonCompletedEvent('examTask', { id: task.id, level: exam.level })),
   ];
 }

@@ -1,5 +1,5 @@
 import { pick } from 'es-toolkit';
-import type { ChoiceExercise } from '../exercises/types';
+import { GAP_MARKER, type ChoiceExercise } from '../exercises/types';
 import type { Question } from '../study/questions';
 import type { ExamTask, MockExam } from './types';
 
@@ -8,14 +8,25 @@ export interface ExamQuestion extends Question {
   task: ExamTask;
 }
 
+const EXCERPT_SIDE_WORD_COUNT = 9;
+
+function createGapExcerpt(task: ExamTask, gapNumber: number): string | undefined {
+  const [before = '', after] = (task.passages?.[0]?.text ?? '').split(`[${gapNumber}]`);
+  if (after === undefined) return undefined;
+  const wordsBefore = before.split(/\s+/).slice(-EXCERPT_SIDE_WORD_COUNT).join(' ');
+  const wordsAfter = after.split(/\s+/).slice(0, EXCERPT_SIDE_WORD_COUNT).join(' ');
+  return `… ${wordsBefore}${GAP_MARKER}${wordsAfter} …`;
+}
+
 /** Returns a task's items as self-contained questions, each with the texts, recording and options that it needs. */
 function listTaskQuestions(exam: MockExam, task: ExamTask): ExamQuestion[] {
   const taskSummary = pick(task, ['id', 'test', 'taskNumber', 'genre']);
-  return task.items.map(item => ({
+  return task.items.map((item, index) => ({
     task,
     exercise: {
       ...item,
       instructions: task.instructions,
+      excerpt: createGapExcerpt(task, index + 1),
       options: item.options ?? task.pool ?? [],
       passages: item.passages ?? task.passages,
       recording: item.recording ?? task.recording,

@@ -49,6 +49,8 @@ interface ExerciseBase {
 export interface ChoiceExercise extends ExerciseBase {
   type: 'choice';
   prompt: string;
+  /** For a gap in a passage, the words around it. */
+  excerpt?: string;
   translation?: string;
   options: ChoiceOption[];
   answerIndex: number;

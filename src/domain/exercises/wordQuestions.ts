@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { sortBy, uniqBy } from 'es-toolkit';
 import type { EntrySummary } from '../lexicon';
 import { shuffleWithSeed } from '../random';
 import type { Question } from '../study/questions';
@@ -17,10 +17,9 @@ function listSenses({ meaning }: EntrySummary): string[] {
 export function createWordQuestion(entry: EntrySummary & { exampleEs: string }, candidates: EntrySummary[]): Question {
   const senses = listSenses(entry);
   const unrelatedEntries = candidates.filter(candidate => !listSenses(candidate).some(sense => senses.includes(sense)));
-  const entries = uniqBy([entry, ...shuffleWithSeed(unrelatedEntries, entry.id)], ({ lemma }) => lemma).slice(
-    0,
-    DISTRACTOR_COUNT + 1,
-  );
+  // A distractor of another part of speech could be ruled out without knowing the word.
+  const distractors = sortBy(shuffleWithSeed(unrelatedEntries, entry.id), [({ pos }) => Number(pos !== entry.pos)]);
+  const entries = uniqBy([entry, ...distractors], ({ lemma }) => lemma).slice(0, DISTRACTOR_COUNT + 1);
   const options = shuffleWithSeed(entries, entry.lemma);
   return {
     source: { kind: 'check' },

@@ -8,9 +8,9 @@ import type { LookupEntry, LookupMatch } from './types';
  */
 export function selectPhraseMatches<TMatch extends LookupMatch<LookupEntry> & Phrase>(matches: TMatch[]): TMatch[] {
   const exactMatches = matches.filter(match => match.isExact);
-  const [doubtfulMatches, certainMatches] = partition(
+  const [ambiguousMatches, unambiguousMatches] = partition(
     exactMatches,
     match => match.entry.pos === 'verb' && /^(no|l[ao]s?) /.test(match.query),
   );
-  return uniqBy(certainMatches.length > 0 ? certainMatches : doubtfulMatches, match => match.entry.id);
+  return uniqBy(unambiguousMatches.length > 0 ? unambiguousMatches : ambiguousMatches, match => match.entry.id);
 }

@@ -52,3 +52,11 @@ it.each([
 it('puts the weaker group first on two days of three', () => {
   expect(countDaysStartingWith('group-2', { daysUntilExam: 10, weakerGroupIndex: 1 })).toBe(28);
 });
+
+it('shortens the reviews to fit a long task of the weaker group', () => {
+  const nextLessons = { ...INPUT.nextLessons, readingTask: { ...EXAM_STEP, lessonId: 'group-1', minutes: 18 } };
+
+  const steps = planDay({ ...INPUT, nextLessons, daysUntilExam: 10, weakerGroupIndex: 0, dueCardCount: 40 });
+
+  expect(steps).toMatchObject([{ kind: 'review', minutes: 2 }, { lessonId: 'group-1' }]);
+});

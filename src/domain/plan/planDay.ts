@@ -6,6 +6,7 @@ type LessonActivity = keyof PlannerInput['nextLessons'];
 const ITEMS_PER_MINUTE: Record<CountedStep['kind'], number> = { review: 6, newWords: 2, mistakes: 2 };
 // Reviews never take more than this share, so a backlog after missed days is spread over the following days.
 const MAX_REVIEW_SHARE = 0.4;
+const MIN_REVIEW_MINUTES = 2;
 const MAX_MISTAKE_SHARE = 0.15;
 const MAX_NEW_WORD_SHARE = 0.25;
 const MAX_NEW_WORD_MINUTES = 10;
@@ -35,11 +36,16 @@ function orderActivities({ dayNumber, daysUntilExam, weakerGroupIndex }: Planner
     ...groupActivities.flat(),
     ...(weakerGroupIndex === undefined ? [] : (groupActivities[weakerGroupIndex] ?? [])),
   ];
-  const examActivities = uniq(rotate(examCycle, periodNumber));
+  // A reading task can be longer than the whole plan. A reading text then takes its turn.
+  const examActivities = rotate(examCycle, periodNumber).flatMap((activity): LessonActivity[] =>
+    activity === 'readingTask' ? [activity, 'reading'] : [activity],
+  );
   const courseActivities = rotate<LessonActivity>(['grammar', 'reading'], dayNumber - periodNumber);
-  return dayNumber % examPeriodDays === 0
-    ? [...examActivities, ...courseActivities]
-    : [...courseActivities, ...examActivities];
+  return uniq(
+    dayNumber % examPeriodDays === 0
+      ? [...examActivities, ...courseActivities]
+      : [...courseActivities, ...examActivities],
+  );
 }
 
 /** Returns today's steps. Their minutes never add up to more than input.dailyMinutes. */
@@ -58,8 +64,9 @@ export function planDay(input: PlannerInput): PlanStep[] {
   }
 
   const lessons = orderActivities(input).flatMap(activity => input.nextLessons[activity] ?? []);
-  const hasBacklog = addCountedStep('review', input.dueCardCount, dailyMinutes * MAX_REVIEW_SHARE) < input.dueCardCount;
-  const mainLesson = lessons.find(lesson => lesson.minutes <= getFreeMinutes());
+  const mainLesson = lessons.find(lesson => lesson.minutes <= dailyMinutes - MIN_REVIEW_MINUTES);
+  const reviewMinutes = Math.min(dailyMinutes * MAX_REVIEW_SHARE, dailyMinutes - (mainLesson?.minutes ?? 0));
+  const hasBacklog = addCountedStep('review', input.dueCardCount, reviewMinutes) < input.dueCardCount;
   if (mainLesson) steps.push(mainLesson);
   if (!hasBacklog) {
     addCountedStep('newWords', input.newWordCount, Math.min(dailyMinutes * MAX_NEW_WORD_SHARE, MAX_NEW_WORD_MINUTES));

@@ -12,6 +12,10 @@ it.each([
   ['Son doscientas libras.', 'son 200 libras'],
   ['Cuesta un euro con el diez por ciento.', 'cuesta 1 euro con el 10%'],
   ['A las ocho y media.', 'a las 8:30'],
+  ['Son las ocho menos cuarto.', 'son las 7:45'],
+  ['Cuesta tres euros con cincuenta.', 'cuesta 3,50 €'],
+  ['Está a dos kilómetros.', 'está a 2 km'],
+  ['Vamos a ver.', 'vamos haber'],
   ['Vivo aquí.', 'eh vivo aquí'],
 ])('gives "%s" full marks for the transcript "%s"', (target, transcript) => {
   expect(scoreTranscript(target, transcript).percent).toBe(100);

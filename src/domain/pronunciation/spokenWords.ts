@@ -1,8 +1,6 @@
 import { toCardinal } from 'n2words/es-ES';
 import { findStressedVowelIndex, spellWithStress } from '../spanish/stress';
 
-const SYMBOL_WORDS: Record<string, string> = { '€': ' euros ', '%': ' por ciento ' };
-const CLOCK_MINUTE_WORDS: Record<string, string> = { '00': '', '15': 'y cuarto', '30': 'y media' };
 const MAX_SPELLED_DIGIT_COUNT = 12;
 
 /** Applied in order. Letters with one sound get one symbol; an upper-case symbol is not matched by later rules. */
@@ -23,16 +21,9 @@ const SOUND_RULES: [RegExp, string][] = [
   [/^r|rr/g, 'R'],
 ];
 
-/** Splits text into the words that a speaker says, with digits and symbols spelled out. */
+/** Splits text into the words that a speaker says, with digits spelled out. */
 export function listSpokenWords(text: string): string[] {
   const spelledText = text
-    .normalize('NFKC')
-    .replace(/[€%]/g, symbol => SYMBOL_WORDS[symbol] ?? symbol)
-    .replace(
-      /(\d{1,2}):(\d\d)/g,
-      (_time, hours: string, minutes: string) => `${hours} ${CLOCK_MINUTE_WORDS[minutes] ?? `y ${minutes}`}`,
-    )
-    .replace(/(\d)\.(?=\d{3}\b)/g, '$1')
     .replace(/\d+/g, digits =>
       digits === '1' || digits.length > MAX_SPELLED_DIGIT_COUNT ? digits : ` ${toCardinal(digits)} `,
     )

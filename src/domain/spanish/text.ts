@@ -47,6 +47,10 @@ export function splitFirstWord(text: string): [firstWord: string, remainder: str
   return spaceIndex === -1 ? [text, ''] : [text.slice(0, spaceIndex), text.slice(spaceIndex)];
 }
 
+export function removeLeadingArticle(text: string): string {
+  return text.replace(/^(el|la|los|las|un|una|unos|unas|el\/la|los\/las) /, '');
+}
+
 /** Counts words as an examiner does: groups of letters or digits between spaces. */
 export function countWords(text: string): number {
   return text.split(/\s+/).filter(part => /[\p{L}\p{N}]/u.test(part)).length;
@@ -55,5 +59,8 @@ export function countWords(text: string): number {
 /** Returns true if one of texts contains searchText, ignoring case, accents and punctuation. */
 export function containsSearchText(texts: string[], searchText: string): boolean {
   if (searchText === '') return true;
-  return createSearchKey(normalizeInput(texts.join(' '))).includes(createSearchKey(normalizeInput(searchText)));
+  const query = normalizeInput(searchText);
+  // A typed n can stand for ñ, but a typed ñ never stands for n.
+  const createKey = query.includes('ñ') ? removeAccents : createSearchKey;
+  return createKey(normalizeInput(texts.join(' '))).includes(createKey(query));
 }

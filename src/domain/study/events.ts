@@ -27,6 +27,7 @@ export interface LessonEventData {
 export interface QuestionEventData {
   type: 'questionAnswered';
   source: QuestionSource;
+  /** Null for an AI correction. */
   response: ExerciseResponse | null;
   isCorrect: boolean;
 }
@@ -68,9 +69,8 @@ export function createLessonCompletedEvent(kind: LessonKind, lesson: { id: strin
   return { subjectId: lesson.id, data: { type: 'lessonCompleted', kind, level: lesson.level } };
 }
 
-/** A null response is a question left blank. */
-export function createAnswerEvent({ exercise, source }: Question, response: ExerciseResponse | null): NewStudyEvent {
-  const isCorrect = response !== null && checkResponse(exercise, response) === 'correct';
+export function createAnswerEvent({ exercise, source }: Question, response: ExerciseResponse): NewStudyEvent {
+  const isCorrect = checkResponse(exercise, response) === 'correct';
   return { subjectId: exercise.id, data: { type: 'questionAnswered', source, response, isCorrect } };
 }
 

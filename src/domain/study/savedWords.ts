@@ -1,6 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import type { EntrySummary } from '../lexicon';
 import { containsSearchText, createSearchKey } from '../spanish/text';
+import { formatHeadword } from '../wordLists';
 import type { WordBookItem } from './wordState';
 
 export const WORD_BOOK_ORDERS = ['newest', 'due', 'alphabetical'] as const;
@@ -34,7 +35,9 @@ export function selectSavedWords(
   searchText: string,
   order: WordBookOrder,
 ): SavedWord<EntrySummary>[] {
-  const matchingWords = words.filter(({ entry }) => containsSearchText([entry.lemma, entry.meaning], searchText));
+  const matchingWords = words.filter(({ entry }) =>
+    containsSearchText([formatHeadword(entry), entry.meaning], searchText),
+  );
   return sortBy(
     matchingWords.map(word => ({ word, sortKey: SORT_KEYS[order](word) })),
     ['sortKey'],

@@ -7,7 +7,7 @@ import { useServices } from '../../context/RuntimeContext';
 import { runInBackground } from '../../services/runInBackground';
 import { useSetting } from './useSetting';
 
-/** Keeps the phone's scheduled notification in step with the reminder setting and the interface language. */
+/** Keeps the phone's scheduled notification synchronized with the reminder setting and the interface language. */
 export function useDailyReminder(): void {
   const { t } = useTranslation();
   const { clock, notifications } = useServices();

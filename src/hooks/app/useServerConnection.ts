@@ -12,7 +12,7 @@ import { useIsOnline } from './useIsOnline';
 const SYNC_DELAY_MS = 1500;
 const REFRESH_DELAY_MS = 200;
 
-/** While online, keeps the entitlement, the AI usage, the study log and the queued reports in step with the server. */
+/** While online, keeps the entitlement, the AI usage, the study log and the queued reports synchronized with the server. */
 export function useServerConnection(): void {
   const runtime = useRuntime();
   const queryClient = useQueryClient();

@@ -2,6 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useServices } from '../../context/RuntimeContext';
 import type { PermissionStatus } from '../../services/interfaces/device';
 import { useAppMutation } from '../app/useAppMutation';
+import { useSetting } from '../app/useSetting';
 
 const QUERY_KEY = ['speechPermission'];
 
@@ -14,6 +15,7 @@ export interface SpeechPermission {
 export function useSpeechPermission(): SpeechPermission {
   const { permissions } = useServices();
   const queryClient = useQueryClient();
+  const [hasRefused, setHasRefused] = useSetting('hasRefusedSpeechPermission');
   const { data: checkedStatus = 'undetermined' } = useQuery({
     queryKey: QUERY_KEY,
     queryFn: permissions.checkSpeech,
@@ -21,9 +23,12 @@ export function useSpeechPermission(): SpeechPermission {
   });
   const request = useAppMutation({
     mutationFn: permissions.requestSpeech,
-    onSuccess: status => queryClient.setQueryData(QUERY_KEY, status),
+    onSuccess: status => {
+      setHasRefused(status === 'denied');
+      queryClient.setQueryData(QUERY_KEY, status);
+    },
   });
   // Android's check reports a refused permission as undetermined. Only a request reveals the refusal.
-  const status = checkedStatus === 'undetermined' && request.data === 'denied' ? 'denied' : checkedStatus;
+  const status = checkedStatus === 'undetermined' && hasRefused ? 'denied' : checkedStatus;
   return { status, requestPermission: () => request.mutate() };
 }

@@ -21,19 +21,24 @@ export function useVoiceRecording(title: string): VoiceRecording {
   const isPlaying = useNarrationState(narration).status === 'playing';
   useFocusEffect(useCallback(() => () => audio.releaseDevices(ownerSignal), [audio, ownerSignal]));
 
-  async function startRecording(): Promise<void> {
-    if (permission.status !== 'granted') return permission.requestPermission();
-    const newSignal = audio.acquireDevices();
-    newSignal.addEventListener('abort', () => setOwnerSignal(undefined));
-    setNarration(null);
-    setOwnerSignal(newSignal);
-    await audio.runCommand(newSignal, ({ recorder }) => recorder.start());
+  async function keepRecording(): Promise<void> {
+    setOwnerSignal(undefined);
+    const url = await audio.endedRecordingUrl;
+    if (url) setNarration(new FileNarration(audio, () => Promise.resolve({ url, title })));
   }
 
-  async function stopRecording(): Promise<void> {
-    const url = await audio.runCommand(ownerSignal, ({ recorder }) => recorder.stop());
-    setOwnerSignal(undefined);
-    if (url) setNarration(new FileNarration(audio, () => Promise.resolve({ url, title })));
+  function startRecording(): void {
+    if (permission.status !== 'granted') return permission.requestPermission();
+    const newSignal = audio.acquireDevices();
+    newSignal.addEventListener('abort', () => void keepRecording());
+    setNarration(null);
+    setOwnerSignal(newSignal);
+    audio
+      .runCommand(newSignal, ({ recorder }) => recorder.start())
+      .catch((error: unknown) => {
+        audio.releaseDevices(newSignal);
+        showError(error);
+      });
   }
 
   function getPhase(): VoiceRecording['phase'] {
@@ -45,12 +50,7 @@ export function useVoiceRecording(title: string): VoiceRecording {
 
   return {
     phase: getPhase(),
-    toggleRecording: () => {
-      (ownerSignal ? stopRecording() : startRecording()).catch((error: unknown) => {
-        setOwnerSignal(undefined);
-        showError(error);
-      });
-    },
+    toggleRecording: () => (ownerSignal ? audio.releaseDevices(ownerSignal) : startRecording()),
     togglePlayback: () => (isPlaying ? narration?.stop() : narration?.playFromSentence(0)),
   };
 }

@@ -6,9 +6,11 @@ import { useContentQuery, useUserDataQuery } from './useLocalQueries';
 
 export function useDocumentQuery<TTable extends DocumentTable>(
   table: TTable,
-  id: string,
+  id: string | undefined,
 ): UseQueryResult<DocumentTypes[TTable]['body']> {
-  return useContentQuery([table, 'body', id], content => getDocument(content, table, id));
+  return useContentQuery([table, 'body', id], content => getDocument(content, table, id ?? ''), {
+    enabled: id !== undefined,
+  });
 }
 
 export function useSummariesQuery<TTable extends DocumentTable>(

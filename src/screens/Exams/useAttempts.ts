@@ -1,11 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { QueryState } from '../../components/molecules';
-import { getDocument } from '../../database/content/documents';
+
 import { getAttempt, listAttempts } from '../../database/user/progress';
 import type { ExamAttempt } from '../../domain/exams/attempt';
 import type { MockExam } from '../../domain/exams/types';
 import type { Level } from '../../domain/levels';
-import { useContentQuery, useUserDataQuery } from '../../hooks/data/useLocalQueries';
+import { useDocumentQuery } from '../../hooks/data/useDocuments';
+import { useUserDataQuery } from '../../hooks/data/useLocalQueries';
 
 export interface AttemptProps {
   exam: MockExam;
@@ -22,12 +23,7 @@ export function useAttemptQuery(attemptId: string): QueryState<AttemptProps & { 
     getAttempt(userDatabase, attemptId),
   );
   const attempt = attemptQuery.data;
-  const examId = attempt?.examId ?? '';
-  const examQuery = useContentQuery(
-    ['mock_exam', 'body', examId],
-    content => getDocument(content, 'mock_exam', examId),
-    { enabled: attempt !== undefined },
-  );
+  const examQuery = useDocumentQuery('mock_exam', attempt?.examId);
   const { error, isPaused, refetch } = attempt ? examQuery : attemptQuery;
   return {
     error,

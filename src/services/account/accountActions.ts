@@ -15,19 +15,27 @@ export async function isOwnedByAnotherAccount(
   return ownerAccountId !== null && ownerAccountId !== credentials.account_id;
 }
 
+async function clearLearnerData({ aiRequestKeys, services, store, studyLog }: AppRuntime): Promise<void> {
+  aiRequestKeys.clear();
+  await studyLog.clearData();
+  store.dispatch(updateSettings({ recentEntryIds: [] }));
+  if (store.getState().entitlement.isFromAccount) store.dispatch(setEntitlement(FREE_ENTITLEMENT));
+  await services.device.deleteTemporaryFiles();
+}
+
 /** A guest's data joins the account. Another account's data is deleted from the phone, so warn the learner first. */
 export async function completeSignIn(runtime: AppRuntime, credentials: Credentials): Promise<void> {
-  if (await isOwnedByAnotherAccount(runtime, credentials)) await runtime.studyLog.clearData();
+  if (await isOwnedByAnotherAccount(runtime, credentials)) await clearLearnerData(runtime);
   await runtime.studyLog.setOwner(credentials.account_id);
   await runtime.session.storeCredentials(credentials);
 }
 
 /** Removes the account's study data from the phone. It works offline too. */
-export async function signOut({ session, studyLog, store }: AppRuntime): Promise<void> {
+export async function signOut(runtime: AppRuntime): Promise<void> {
+  const { session } = runtime;
   const credentials = session.credentials.getValue();
   await session.clearCredentials();
-  await studyLog.clearData();
-  store.dispatch(updateSettings({ recentEntryIds: [] }));
+  await clearLearnerData(runtime);
   if (credentials) runInBackground(session.revokeCredentials(credentials));
 }
 

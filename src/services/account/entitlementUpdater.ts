@@ -16,7 +16,13 @@ function parseEntitlement(response: ApiSchemas['EntitlementResponse']): Entitlem
   return { isPremium: response.is_premium, plan: response.plan, trialUsed: response.trial_used, expiresAt };
 }
 
-/** Keeps the cached entitlement in step with the store and the server. */
+/** The entitlement to use while the server is unreachable. */
+function mergeStoreEntitlement(cached: Entitlement, fromStore: Entitlement): Entitlement {
+  if (!fromStore.isPremium) return cached.isFromAccount ? cached : fromStore;
+  return cached.isPremium && (cached.expiresAt ?? 0) > (fromStore.expiresAt ?? 0) ? cached : fromStore;
+}
+
+/** Keeps the cached entitlement synchronized with the store and the server. */
 export class EntitlementUpdater {
   private readonly queue = new TaskQueue();
 
@@ -26,7 +32,7 @@ export class EntitlementUpdater {
     private readonly store: AppStore,
   ) {}
 
-  /** The server decides if it answers, because it also knows the account's purchases. Otherwise the store does. */
+  /** The server decides if it responds, because it also knows the account's purchases. Otherwise the store does. */
   refreshEntitlement(): Promise<Entitlement> {
     return this.queue.enqueueTask(async () => {
       const { subscriptions, secureStorage } = this.services;
@@ -38,10 +44,14 @@ export class EntitlementUpdater {
       const proof = JSON.parse((await secureStorage.getItem(LAST_PROOF_STORAGE_KEY)) ?? 'null') as PurchaseProof | null;
 
       try {
-        this.store.dispatch(setEntitlement(await this.fetchServerEntitlement(proof)));
+        const entitlement = await this.fetchServerEntitlement(proof);
+        const isFromAccount = entitlement.isPremium && !storeEntitlement?.isPremium;
+        this.store.dispatch(setEntitlement({ ...entitlement, isFromAccount }));
       } catch (error) {
         if (!(error instanceof ApiError)) throw error;
-        if (storeEntitlement && proof) this.store.dispatch(setEntitlement(omit(storeEntitlement, ['proof'])));
+        const cached = this.store.getState().entitlement;
+        if (storeEntitlement)
+          this.store.dispatch(setEntitlement(mergeStoreEntitlement(cached, omit(storeEntitlement, ['proof']))));
       }
       return this.store.getState().entitlement;
     });

@@ -38,9 +38,9 @@ export class Downloader {
     const { remoteFile, directory, fileName, onProgress } = request;
     const partialName = remoteFile.sha256 + PARTIAL_EXTENSION;
     const partialPath = `${directory}/${partialName}`;
-    const isLeftover = (name: string): boolean =>
+    const isStaleFile = (name: string): boolean =>
       name.endsWith(RANGE_EXTENSION) || (name.endsWith(PARTIAL_EXTENSION) && name !== partialName);
-    await deleteFiles(fileSystem, directory, isLeftover);
+    await deleteFiles(fileSystem, directory, isStaleFile);
 
     let offset = (await fileSystem.listFiles(directory)).find(file => file.name === partialName)?.byteCount ?? 0;
     while (offset < remoteFile.bytes) {

@@ -9,6 +9,8 @@ export interface Device {
   playHaptic: (kind: 'selection' | 'success' | 'error') => void;
   hideSplashScreen: () => Promise<void>;
   shareFile: (file: { name: string; mimeType: string; text: string }) => Promise<void>;
+  /** Deletes the last voice recording and the shared files. */
+  deleteTemporaryFiles: () => Promise<void>;
 }
 
 export interface Clock {

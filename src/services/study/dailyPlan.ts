@@ -53,7 +53,8 @@ async function loadSteps(
   progress: LevelProgress,
   dueCardCount: number,
 ): Promise<PlanStep[]> {
-  const signature = JSON.stringify(parameters);
+  // A plan made on a new phone before its first sync knows nothing of the account's history.
+  const signature = JSON.stringify([parameters, await getLocalValue(userDatabase, 'hasPulledWholeLog')]);
   const storedPlan = await getLocalValue(userDatabase, 'dailyPlan');
   if (storedPlan?.signature === signature) return storedPlan.steps;
 

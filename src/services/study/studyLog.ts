@@ -10,8 +10,8 @@ import { TaskQueue } from '../taskQueue';
 
 /** The only writer of study_event and its projections. Writes are queued, because each reads before it writes. */
 export class StudyLog {
-  /** Set after every committed change, to where the change came from. */
-  readonly lastChangeOrigin = new Observable<'local' | 'server' | null>(null);
+  /** Set after every committed change, to its cause. */
+  readonly lastChangeOrigin = new Observable<'local' | 'server' | 'deletion' | null>(null);
   private readonly queue = new TaskQueue();
 
   constructor(
@@ -35,10 +35,11 @@ export class StudyLog {
   }
 
   /** Stores a page of accountId's log with its cursor, unless the phone changed owner while it was being fetched. */
-  storePulledEvents(accountId: string, events: StoredEvent[], cursor: number): Promise<void> {
+  storePulledEvents(accountId: string, events: StoredEvent[], cursor: number, isLastPage: boolean): Promise<void> {
     return this.queue.enqueueTask(async () => {
       if ((await getLocalValue(this.database, 'ownerAccountId')) !== accountId) return;
       const statements = await buildStoreEventsStatements(this.database, events);
+      if (isLastPage) statements.push(buildSetLocalValueStatement('hasPulledWholeLog', true));
       await this.database.executeBatch([...statements, buildSetLocalValueStatement('syncCursor', cursor)]);
       this.lastChangeOrigin.setValue('server');
     });
@@ -51,7 +52,7 @@ export class StudyLog {
   clearData(): Promise<void> {
     return this.queue.enqueueTask(async () => {
       await clearUserData(this.database);
-      this.lastChangeOrigin.setValue('local');
+      this.lastChangeOrigin.setValue('deletion');
     });
   }
 }

@@ -68,7 +68,12 @@ export class Synchronizer {
       const page = await this.api.post('/sync', { cursor, events: unsyncedEvents.map(serializeEvent) });
       const lastEvent = page.events.at(-1);
       if (!lastEvent) return;
-      await this.studyLog.storePulledEvents(ownerAccountId, page.events.map(parseEvent), lastEvent.sequence);
+      await this.studyLog.storePulledEvents(
+        ownerAccountId,
+        page.events.map(parseEvent),
+        lastEvent.sequence,
+        !page.has_more,
+      );
       hasMoreToPull = page.has_more;
     }
   }

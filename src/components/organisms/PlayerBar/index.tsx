@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getNextPlaybackRate } from '../../../domain/audio/playback';
@@ -39,11 +39,10 @@ export function PlayerBar({
     });
   }
 
-  function selectNextRate(): void {
-    const nextRate = getNextPlaybackRate(rate);
-    setRate(nextRate);
-    if (isLoaded) runCommand(narration => narration.setRate(nextRate));
-  }
+  const applyRate = useEffectEvent(() => runCommand(narration => narration.setRate(rate)));
+  useEffect(() => {
+    if (isLoaded) applyRate();
+  }, [isLoaded, rate]);
 
   return (
     <Column style={[styles.bar, { paddingBottom: insets.bottom + SPACING.md }]}>
@@ -51,7 +50,7 @@ export function PlayerBar({
       <Row gap="none" justify="space-between">
         <Touchable
           aria-label={t('audio.speed', { rate })}
-          onPress={selectNextRate}
+          onPress={() => setRate(getNextPlaybackRate(rate))}
           style={[styles.sideSlot, styles.rateButton]}
         >
           <AppText weight="bold" maxFontSizeMultiplier={1.2}>{`${rate}×`}</AppText>

@@ -77,7 +77,7 @@ export function ChoiceOptions({
               isIncorrect && styles.incorrect,
             ]}
           >
-            <View style={[styles.letter, isSelected && styles.selectedLetter]}>
+            <View style={[styles.letter, isSelected && styles.selectedLetter, isIncorrect && styles.incorrectLetter]}>
               <AppText weight="bold" color={isSelected ? 'onPrimary' : 'text'}>
                 {getOptionLetter(index)}
               </AppText>
@@ -120,4 +120,5 @@ const useStyles = createThemedStyles(({ colors, surfaces }) => ({
     backgroundColor: surfaces.neutral,
   },
   selectedLetter: { backgroundColor: colors.primary },
+  incorrectLetter: { backgroundColor: colors.red },
 }));

@@ -20,11 +20,11 @@ export function Passages({ passages, renderText }: PassagesProps): ReactElement 
             </AppText>
           )}
           {renderText ? (
-            <AppText variant="reading" language="es">
+            <AppText variant="passage" language="es">
               {renderText(text)}
             </AppText>
           ) : (
-            <TappableText markup={text} />
+            <TappableText variant="passage" markup={text} />
           )}
         </Column>
       ))}

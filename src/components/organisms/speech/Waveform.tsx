@@ -6,7 +6,7 @@ import { BRAND } from '../../../theme';
 const BAR_SCALES = [0.3, 0.8, 0.5, 1, 0.35, 0.9, 0.25, 0.7, 0.45];
 const HALF_CYCLE_MS = 380;
 
-/** Shows that the microphone is on. It does not measure the sound. */
+/** Shows that audio is being captured or played. It does not measure the sound. */
 export function Waveform(): ReactElement {
   const [phase] = useState(() => new Animated.Value(0));
   useEffect(() => {

@@ -20,6 +20,7 @@ import type { ExerciseSession } from './useExerciseSession';
 import { WordOrderInput } from './WordOrderInput';
 
 const MAX_ANSWER_LENGTH = 200;
+const MAX_VISIBLE_OPTION_COUNT = 4;
 
 export function QuestionStep({
   question: { exercise, source },
@@ -30,8 +31,8 @@ export function QuestionStep({
 }): ReactElement {
   const { t } = useTranslation();
   const [draft, setDraft] = useState('');
-  const { answer, submitResponse } = session;
-  const passages = answer ? getReviewPassages(exercise) : exercise.passages;
+  const { answer, showsTranscript, submitResponse } = session;
+  const passages = showsTranscript ? getReviewPassages(exercise) : exercise.passages;
   const lengthError = formatLengthError(t, draft, MAX_ANSWER_LENGTH);
   const canSubmit = draft.trim() !== '' && lengthError === undefined;
 
@@ -59,13 +60,18 @@ export function QuestionStep({
   return (
     <SessionScreen completedCount={session.passedCount} totalCount={session.totalCount} scrolls={false} footer={footer}>
       <QuestionPanes
-        player={
+        header={
           exercise.recording &&
-          !answer && <RecordingPlayer recording={exercise.recording} level={'level' in source ? source.level : null} />
+          !showsTranscript && (
+            <RecordingPlayer recording={exercise.recording} level={'level' in source ? source.level : null} />
+          )
         }
         passage={passages && <Passages passages={passages} />}
         passageKey={passages?.[0]?.text}
         questionKey={String(session.steps.length)}
+        showsQuestionEnd={
+          answer !== null && (exercise.type !== 'choice' || exercise.options.length <= MAX_VISIBLE_OPTION_COUNT)
+        }
       >
         <Row>
           <AppText variant="caption" weight="semiBold" color="neutral">

@@ -22,8 +22,8 @@ export function ExerciseRunner({
   const session = useExerciseSession(sessionOptions);
   if (session.currentItem) return <QuestionStep question={session.currentItem} session={session} />;
 
-  const firstTries = session.steps.filter(step => !step.isRepetition);
-  const correctCount = firstTries.filter(step => step.outcome === 'correct').length;
+  const firstAttempts = session.steps.filter(step => !step.isRepetition);
+  const correctCount = firstAttempts.filter(step => step.outcome === 'correct').length;
   const isPerfect = correctCount === session.totalCount;
   return (
     <SummaryScreen
@@ -34,7 +34,7 @@ export function ExerciseRunner({
       actions={summaryActions}
     >
       <ListCard>
-        {firstTries.map(({ item: { exercise }, outcome }) => (
+        {firstAttempts.map(({ item: { exercise }, outcome }) => (
           <ListRow
             key={exercise.id}
             leading={

@@ -18,6 +18,8 @@ export interface SessionOptions {
 export interface ExerciseSession extends PracticeQueue<Question, AnswerVerdict> {
   /** The current question's answer, while its feedback is shown. */
   answer: { response: ExerciseResponse; verdict: AnswerVerdict } | null;
+  /** True once the last question about the current recording is answered. Before that, it would reveal answers. */
+  showsTranscript: boolean;
   submitResponse: (response: ExerciseResponse) => void;
   showNextQuestion: () => void;
 }
@@ -50,5 +52,11 @@ export function useExerciseSession({ questions, completionEvent, passEvents }: S
     setAnswer(null);
   }
 
-  return { ...queue, answer, submitResponse, showNextQuestion };
+  const audioKey = queue.currentItem?.exercise.recording?.audioKey;
+  const isLastOfRecording = questions
+    .slice(queue.steps.length + 1)
+    .every(({ exercise }) => exercise.recording?.audioKey !== audioKey);
+  const showsTranscript = answer !== null && audioKey !== undefined && isLastOfRecording;
+
+  return { ...queue, answer, showsTranscript, submitResponse, showNextQuestion };
 }

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { AppText, Badge, Button, Column, IconTile, Row, TileMotif } from '../../../components/atoms';
+import { AppText, Button, Column, Row, TileMotif } from '../../../components/atoms';
 import { Notice, OfflineBanner } from '../../../components/molecules';
 import { Screen } from '../../../components/templates';
 import { useShowToast } from '../../../context/ToastContext';
@@ -9,14 +9,9 @@ import type { Plan } from '../../../domain/access';
 import { useIsPremium } from '../../../hooks/access/useAccess';
 import type { ScreenProps } from '../../../navigation/types';
 import { BRAND, DARK_THEME, SPACING, ThemeContext } from '../../../theme';
+import { Benefits } from './components/Benefits';
 import { PlanCards } from './components/PlanCards';
 import { usePlanOffersQuery, useStoreAction } from './hooks/usePurchase';
-
-const BENEFITS = [
-  { name: 'levels', icon: 'unlock' },
-  { name: 'ai', icon: 'sparkles' },
-  { name: 'audio', icon: 'download' },
-] as const;
 
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation();
@@ -72,25 +67,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
         <View aria-hidden style={styles.motif}>
           <TileMotif size={200} petalColor={BRAND.white} />
         </View>
-        <Row>
-          <Badge isLarge tone="lime" icon="premium" label="Apto Premium" />
-        </Row>
-        <AppText role="heading" variant="title">
-          {t('paywall.headline')}
-        </AppText>
-        <Column gap="md" style={styles.benefits}>
-          {BENEFITS.map(({ name, icon }) => (
-            <Row key={name} gap="md">
-              <IconTile icon={icon} tone="lime" />
-              <Column isFlexible>
-                <AppText variant="label">{t(`paywall.benefits.${name}.title`)}</AppText>
-                <AppText variant="caption" color="neutral">
-                  {t(`paywall.benefits.${name}.description`)}
-                </AppText>
-              </Column>
-            </Row>
-          ))}
-        </Column>
+        <Benefits />
         <Column isGrowing gap="md">
           <OfflineBanner feature="account" />
           {offersQuery.data && (
@@ -131,5 +108,4 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
 
 const styles = StyleSheet.create({
   motif: { position: 'absolute', top: -SPACING.lg, right: 0, opacity: 0.07 },
-  benefits: { paddingBottom: SPACING.md },
 });

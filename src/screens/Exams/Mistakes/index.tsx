@@ -56,7 +56,7 @@ export function MistakesScreen({ navigation }: ScreenProps<'Mistakes'>): ReactEl
                 {uniqBy(mistakes, mistake => getMistakeGroupKey(mistake.source)).map(({ source }) => {
                   const groupKey = getMistakeGroupKey(source);
                   const groupMistakes = mistakes.filter(mistake => getMistakeGroupKey(mistake.source) === groupKey);
-                  const halfwayCount = groupMistakes.filter(mistake => mistake.correctDay !== null).length;
+                  const correctOnceCount = groupMistakes.filter(mistake => mistake.correctDay !== null).length;
                   const { activity, title } = describeGroup(source);
                   return (
                     <ListRow
@@ -64,11 +64,11 @@ export function MistakesScreen({ navigation }: ScreenProps<'Mistakes'>): ReactEl
                       leading={<IconTile {...ACTIVITY_STYLES[activity]} />}
                       title={title}
                       subtitle={
-                        halfwayCount > 0
-                          ? t('mistakes.correctOnce', { count: halfwayCount })
+                        correctOnceCount > 0
+                          ? t('mistakes.correctOnce', { count: correctOnceCount })
                           : t(`activities.${activity}`)
                       }
-                      detail={<Badge tone="red" label={t('common.questions', { count: groupMistakes.length })} />}
+                      detail={<Badge tone="red" label={String(groupMistakes.length)} />}
                       onPress={() => startPractice(groupKey)}
                     />
                   );

@@ -22,7 +22,7 @@ function GrammarExplanation({ lesson }: { lesson: GrammarItem }): ReactElement {
   const [draft, setDraft] = useState('');
   const question = draft.trim();
   const lengthError = formatLengthError(t, question, TEXT_LIMITS.question);
-  const request = useAiRequest('/ai/explain', async (reply, input) => {
+  const request = useAiRequest('/ai/explain', lesson.id, async (reply, input) => {
     await storeAiResult(runtime, 'grammarExplain', lesson.id, { question: input.question, reply });
     setDraft('');
   });

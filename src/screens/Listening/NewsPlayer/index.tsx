@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Notice, OfflineBanner } from '../../../components/molecules';
-import { PlayerBar } from '../../../components/organisms';
+import { StyleSheet } from 'react-native';
+import { Column } from '../../../components/atoms';
+import { HeroCard, Notice, OfflineBanner, PageHeading, TileIllustration } from '../../../components/molecules';
+import { PlayerBar, Waveform } from '../../../components/organisms';
 import { QueryScreen, Screen } from '../../../components/templates';
 import { useInitialLocalValueQuery } from '../../../hooks/data/useLocalValue';
 import { useFormatDate } from '../../../i18n/useFormatDate';
@@ -20,7 +22,17 @@ function NewsPlayer({
     <Screen title={programTitle} bottomBar={<PlayerBar controls={narration} hasSentences={false} />}>
       <OfflineBanner feature="news" />
       {narration.status === 'failed' && <Notice tone="red" icon="alert" message={t('news.audioUnavailable')} />}
-      <EmptyState icon="radio" title={episode.title} message={formatDate(Date.parse(episode.published_at), 'date')} />
+      <HeroCard>
+        <Column gap="xl" style={styles.artwork}>
+          <TileIllustration icon="radio" />
+          {narration.status === 'playing' && <Waveform />}
+        </Column>
+      </HeroCard>
+      <PageHeading
+        title={episode.title}
+        titleLanguage="es"
+        subtitle={formatDate(Date.parse(episode.published_at), 'date')}
+      />
       <Notice message={t('news.credit')} />
     </Screen>
   );
@@ -33,3 +45,5 @@ export function NewsPlayerScreen({ route }: ScreenProps<'NewsPlayer'>): ReactEle
     </QueryScreen>
   );
 }
+
+const styles = StyleSheet.create({ artwork: { width: '100%', aspectRatio: 1.4, justifyContent: 'center' } });

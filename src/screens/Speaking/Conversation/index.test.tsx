@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { enterText, pressButton, renderRoute } from '../../../../test/renderApp';
-import type { ConversationMode } from '../../../database/user/aiSessions';
+import { advanceTime, enterText, pressButton, renderRoute } from '../../../../test/renderApp';
+import { listAiSessions, type ConversationMode } from '../../../database/user/aiSessions';
 import { listMistakes } from '../../../database/user/progress';
+import { signOut } from '../../../services/account/accountActions';
 
 const REPLY_LABEL = 'Reply in Spanish…';
 const OPENING_TURN = {
@@ -71,4 +72,37 @@ it('retries a failed turn with the same idempotency key', async () => {
 
   const [, failedKey, retriedKey] = mockApi.history.post.map(request => String(request.headers?.['Idempotency-Key']));
   expect(retriedKey).toBe(failedKey);
+});
+
+describe('a reply that arrives after its screen was closed', () => {
+  async function closeDuringTurn() {
+    const phone = await sendFirstTurn('practice', 504, {});
+    const reply = [200, { ...OPENING_TURN, spanish: '¿Y el té?' }] as const;
+    phone.mockApi
+      .onPost('/ai/conversation')
+      .reply(() => new Promise(resolve => setTimeout(() => resolve([...reply]), 5000)));
+    await pressButton('Send');
+    await pressButton('Close');
+    return phone;
+  }
+
+  it('replaces the draft in the reopened conversation', async () => {
+    await closeDuringTurn();
+    await pressButton(/AI oral exam/);
+    await pressButton(/In progress/);
+
+    await advanceTime(10_000);
+
+    expect(screen.getByText('¿Y el té?')).toBeOnTheScreen();
+    expect(screen.getByLabelText(REPLY_LABEL)).toHaveDisplayValue('');
+  });
+
+  it('is discarded after sign-out', async () => {
+    const { runtime } = await closeDuringTurn();
+    await act(() => signOut(runtime));
+
+    await advanceTime(10_000);
+
+    expect(await listAiSessions(runtime.userDatabase, 'conversation')).toEqual([]);
+  });
 });

@@ -38,3 +38,21 @@ it('shows the tip for a usual difficulty while offline', async () => {
 
   expect(screen.getByText('r, rr and l')).toBeOnTheScreen();
 });
+
+it('remembers a refusal that Android reports as undetermined', async () => {
+  await renderRoute('Pronunciation', TARGET, {
+    controls: { microphone: 'undetermined' },
+    settings: { hasRefusedSpeechPermission: true },
+  });
+
+  expect(screen.getByText('Microphone access needed')).toBeOnTheScreen();
+});
+
+it('keeps a recording that another sound interrupts', async () => {
+  await renderRoute('Pronunciation', TARGET);
+  await pressButton('Record yourself');
+
+  await pressButton('Hear it spoken');
+
+  expect(screen.getByRole('button', { name: 'My recording' })).toBeOnTheScreen();
+});

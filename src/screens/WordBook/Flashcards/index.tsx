@@ -5,7 +5,7 @@ import { EmptyState, EntryRow, ListCard, SectionHeader, StatCard } from '../../.
 import { QueryScreen, Screen, SummaryScreen } from '../../../components/templates';
 import { REVIEW_RATINGS } from '../../../domain/flashcards/scheduling';
 import type { ScreenProps } from '../../../navigation/types';
-import type { Flashcard } from '../../../services/study/dueCards';
+import type { Flashcard } from '../../../services/study/savedWords';
 import { CardStep } from './components/CardStep';
 import { useDueCardsQuery, useFlashcardSession } from './hooks/useFlashcardSession';
 

@@ -10,7 +10,7 @@ export function DictionaryScreen(): ReactElement {
   const [searchText, setSearchText] = useState('');
   return (
     <TabScreen
-      title={t('tabs.Dictionary')}
+      title={t('activities.dictionary')}
       pinnedContent={<SearchField label={t('dictionary.search')} onSearch={setSearchText} />}
     >
       {searchText === '' ? <RecentSearches /> : <SearchResults searchText={searchText} />}

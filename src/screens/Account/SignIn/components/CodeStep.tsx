@@ -51,13 +51,18 @@ export function CodeStep({ sentCode: { email, resendTime }, onChange }: CodeStep
         isLoading={verifyCode.isPending}
         onPress={() => submitCode(code)}
       />
-      <Button
-        variant="muted"
-        label={secondsUntilResend > 0 ? t('signIn.resendIn', { count: secondsUntilResend }) : t('signIn.resend')}
-        isDisabled={secondsUntilResend > 0}
-        isLoading={resendCode.isPending}
-        onPress={() => resendCode.mutate(email)}
-      />
+      {secondsUntilResend > 0 ? (
+        <AppText color="neutral" isCentered>
+          {t('signIn.resendIn', { count: secondsUntilResend })}
+        </AppText>
+      ) : (
+        <Button
+          variant="muted"
+          label={t('signIn.resend')}
+          isLoading={resendCode.isPending}
+          onPress={() => resendCode.mutate(email)}
+        />
+      )}
       <Button variant="plain" isCompact label={t('signIn.changeEmail')} onPress={() => onChange(null)} />
     </>
   );

@@ -24,6 +24,8 @@ export function ExamQuestionView({
 }: ExamQuestionViewProps): ReactElement {
   const appendEvents = useAppendEvents();
   const { id, passages, recording, options } = exercise;
+  // The options of such a task are its texts, and the candidate compares each of them with the prompt.
+  const hasPinnedPrompt = !passages && !recording;
   const competingItems = task.items.filter(item => hasExclusiveOptions(task) && item.id !== id);
   const usedQuestionNumbers = Object.fromEntries(
     competingItems.map(item => [attempt.answers[item.id] ?? -1, itemIds.indexOf(item.id) + 1]),
@@ -31,7 +33,13 @@ export function ExamQuestionView({
 
   return (
     <QuestionPanes
-      player={recording && <LimitedRecordingPlayer attempt={attempt} recording={recording} />}
+      header={
+        hasPinnedPrompt ? (
+          <QuestionPrompt exercise={exercise} />
+        ) : (
+          recording && <LimitedRecordingPlayer attempt={attempt} recording={recording} />
+        )
+      }
       passage={
         passages && (
           <Passages
@@ -50,7 +58,7 @@ export function ExamQuestionView({
           {task.instructions}
         </AppText>
       )}
-      <QuestionPrompt exercise={exercise} />
+      {!hasPinnedPrompt && <QuestionPrompt exercise={exercise} />}
       <ChoiceOptions
         options={options}
         selectedIndex={attempt.answers[id] ?? null}

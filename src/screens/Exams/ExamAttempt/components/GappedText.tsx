@@ -24,7 +24,7 @@ export function GappedText({ text, task, attempt, currentItemId, onSelectItem }:
     return (
       <AppText
         key={item.id}
-        variant="reading"
+        variant="passage"
         weight="semiBold"
         color={isCurrent ? 'onAccent' : 'text'}
         onPress={() => onSelectItem(item.id)}

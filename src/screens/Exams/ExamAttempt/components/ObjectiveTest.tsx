@@ -101,12 +101,19 @@ export function ObjectiveTest({ exam, attempt, test }: AttemptProps & { test: Ob
         onSelectItem={id => showQuestion(itemIds.indexOf(id))}
       />
       {isGridOpen && (
-        <Sheet title={t('exams.allQuestions')} onClose={() => setIsGridOpen(false)}>
+        <Sheet
+          title={t('exams.allQuestions')}
+          onClose={() => setIsGridOpen(false)}
+          footer={
+            <>
+              {blankItemIds.length > 0 && (
+                <Notice tone="orange" icon="alert" message={t('exams.blankCount', { count: blankItemIds.length })} />
+              )}
+              <Button label={t('exams.submit')} isLoading={appendEvents.isPending} onPress={submitTest} />
+            </>
+          }
+        >
           <QuestionGrid attempt={attempt} tasks={exam[test]} onSelect={showQuestion} />
-          {blankItemIds.length > 0 && (
-            <Notice tone="orange" icon="alert" message={t('exams.blankCount', { count: blankItemIds.length })} />
-          )}
-          <Button label={t('exams.submit')} isLoading={appendEvents.isPending} onPress={submitTest} />
         </Sheet>
       )}
     </Screen>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import uuid from 'react-native-uuid';
-import { Badge, Button, Card, Row } from '../../../../components/atoms';
+import { Badge, Button, Card, Column } from '../../../../components/atoms';
 import { SectionHeader } from '../../../../components/molecules';
 import { AiButton } from '../../../../components/organisms';
 import { useAiGate } from '../../../../hooks/ai/useAiGate';
@@ -36,16 +36,14 @@ export function OralTaskCards({ exam, attempt: { id: attemptId, ratings } }: Att
               title={formatOralTaskTitle(t, { level: exam.level, taskNumber: index + 1 })}
               action={rating && <Badge tone="green" icon="check" label={t(`results.raters.${rating.rater}`)} />}
             />
-            <Row align="stretch">
+            <Column gap="sm">
               <Button
-                isFlexible
                 variant="muted"
                 label={t('rating.rateMyself')}
                 onPress={() => navigation.navigate('OralSelfRating', { attemptId, cardId })}
               />
               {session ? (
                 <Button
-                  isFlexible
                   variant="muted"
                   icon="sparkles"
                   label={t(session.result.report ? 'speaking.report' : 'common.continue')}
@@ -53,14 +51,13 @@ export function OralTaskCards({ exam, attempt: { id: attemptId, ratings } }: Att
                 />
               ) : (
                 <AiButton
-                  isFlexible
                   variant="muted"
                   costsUse={costsUse}
                   label={t('speaking.aiExaminer')}
                   onPress={() => runThroughGate(openConversation, costsUse)}
                 />
               )}
-            </Row>
+            </Column>
           </Card>
         );
       })}

@@ -21,7 +21,7 @@ export function QuestionGrid({ attempt, tasks, onSelect }: QuestionGridProps): R
       {tasks.map(task => (
         <Column key={task.id} gap="xs">
           <AppText variant="caption" weight="bold" color="neutral">{`Tarea ${task.taskNumber}`}</AppText>
-          <Row wraps>
+          <Row wraps gap="xs">
             {task.items.map(item => {
               const questionIndex = items.indexOf(item);
               const hasAnswer = isAnswered(attempt, item.id);

@@ -19,7 +19,7 @@ export function useWritingAssessment(
 ): WritingAssessmentState {
   const runtime = useRuntime();
   const subjectId = `${attempt.id}:${task.id}`;
-  const request = useAiRequest('/ai/writing', async reply => {
+  const request = useAiRequest('/ai/writing', subjectId, async reply => {
     await storeAiResult(runtime, 'writingAssessment', subjectId, { reply });
     await runtime.studyLog.appendEvents([
       createAiRatingEvent(attempt.id, 'writing', task.taskNumber, reply),

@@ -1,15 +1,13 @@
 import { chunk } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText, Card, Column, IconTile, ProgressBar, Row, Touchable } from '../../../../components/atoms';
 import { countCompleted, type LevelProgress } from '../../../../domain/plan/levelProgress';
+import { useIsCompactScreen } from '../../../../hooks/app/useIsCompactScreen';
 import { useAppNavigation } from '../../../../navigation/types';
 import { SPACING } from '../../../../theme';
 import { ACTIVITY_STYLES } from '../../../../theme/activities';
-
-/** Below this width, in unscaled points, a tile's icon goes above its text. */
-const MIN_SIDE_BY_SIDE_WIDTH = 360;
 
 type Skill = { name: keyof typeof ACTIVITY_STYLES; onPress: () => void } & (
   { caption: string } | { doneCount: number; totalCount: number }
@@ -17,8 +15,7 @@ type Skill = { name: keyof typeof ACTIVITY_STYLES; onPress: () => void } & (
 
 function SkillTile({ skill }: { skill: Skill }): ReactElement {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
+  const isStacked = useIsCompactScreen();
   const { icon, tone } = ACTIVITY_STYLES[skill.name];
   return (
     <Touchable onPress={skill.onPress} style={styles.tile}>

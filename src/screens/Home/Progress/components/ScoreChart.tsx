@@ -91,7 +91,7 @@ export function ScoreChart({ history }: { history: GroupScorePoint[] }): ReactEl
         {series.map(({ color, label, markers }) => (
           <Row key={color} gap="xs">
             <View style={[styles.legendDot, { backgroundColor: color }]} />
-            <AppText variant="caption" weight="bold">{`${label} ${markers.at(-1)?.score.toFixed(1) ?? '–'}`}</AppText>
+            <AppText variant="caption" weight="bold">{`${label}: ${markers.at(-1)?.score.toFixed(1) ?? '–'}`}</AppText>
           </Row>
         ))}
         <AppText variant="caption" color="lime">

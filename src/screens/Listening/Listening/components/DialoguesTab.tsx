@@ -31,7 +31,7 @@ export function DialoguesTab(): ReactElement {
   const formatDate = useFormatDate();
   const [level, setLevel] = useState(useSetting('targetLevel')[0]);
   const [topic, setTopic] = useState<CurriculumTopic>(CURRICULUM_TOPICS[0]);
-  const request = useAiRequest('/ai/dialogue', async (reply, input) => {
+  const request = useAiRequest('/ai/dialogue', 'newDialogue', async (reply, input) => {
     const sessionId = await storeAiResult(runtime, 'dialogue', input.level, { ...input, reply });
     if (navigation.isFocused()) navigation.navigate('Dialogue', { sessionId });
   });

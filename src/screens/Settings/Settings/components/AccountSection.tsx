@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../../components/atoms';
 import { ListCard } from '../../../../components/molecules';
 import { useRuntime } from '../../../../context/RuntimeContext';
 import { useAccountEmail } from '../../../../hooks/access/useAccountEmail';
@@ -37,7 +38,11 @@ export function AccountSection(): ReactElement {
       <SettingRow
         icon="sync"
         tone={status === 'failed' ? 'orange' : 'green'}
-        title={email}
+        title={
+          <AppText weight="bold" numberOfLines={1} ellipsizeMode="middle">
+            {email}
+          </AppText>
+        }
         subtitle={
           status === 'idle' && unsyncedCount > 0
             ? t('account.unsynced', { count: unsyncedCount })

@@ -6,7 +6,7 @@ import type { Tone } from '../../../../theme';
 interface SettingRowProps {
   icon: IconName;
   tone?: Tone;
-  title: string;
+  title: string | ReactElement;
   subtitle?: string;
   onPress: () => void;
 }
@@ -15,8 +15,10 @@ export function SettingRow({ icon, tone = 'neutral', ...rowProps }: SettingRowPr
   return <ListRow leading={<IconTile icon={icon} tone={tone} />} {...rowProps} />;
 }
 
-type OptionRowProps<TValue> = Pick<SettingRowProps, 'icon' | 'tone' | 'title'> &
-  SelectProps<TValue, DescribedOption<TValue>>;
+type OptionRowProps<TValue> = Pick<SettingRowProps, 'icon' | 'tone'> & { title: string } & SelectProps<
+    TValue,
+    DescribedOption<TValue>
+  >;
 
 export function OptionRow<TValue>({ icon, tone, ...sheetProps }: OptionRowProps<TValue>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);

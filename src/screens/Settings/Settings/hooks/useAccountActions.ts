@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useRequestConfirmation } from '../../../../context/ConfirmationContext';
 import { useRuntime } from '../../../../context/RuntimeContext';
@@ -7,7 +6,7 @@ import { getLocalValue } from '../../../../database/user/localValues';
 import { countUnsyncedEvents } from '../../../../database/user/studyEvents';
 import { useAccountEmail } from '../../../../hooks/access/useAccountEmail';
 import { useAppMutation } from '../../../../hooks/app/useAppMutation';
-import { USER_DATA_QUERY_KEY, useUserDataQuery } from '../../../../hooks/data/useLocalQueries';
+import { useUserDataQuery } from '../../../../hooks/data/useLocalQueries';
 import { deletePhoneData, signOut } from '../../../../services/account/accountActions';
 
 interface SyncState {
@@ -25,18 +24,12 @@ export function useSyncState(): SyncState {
   return data ?? { unsyncedCount: 0, isSessionExpired: false };
 }
 
-/** Cached queries must not show the removed data while they read the database again. */
-function useResetCachedData(): () => Promise<void> {
-  const queryClient = useQueryClient();
-  return () => queryClient.resetQueries({ queryKey: USER_DATA_QUERY_KEY });
-}
-
 export function useConfirmSignOut(): () => void {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const requestConfirmation = useRequestConfirmation();
   const { unsyncedCount } = useSyncState();
-  const signOutMutation = useAppMutation({ mutationFn: () => signOut(runtime), onSuccess: useResetCachedData() });
+  const signOutMutation = useAppMutation({ mutationFn: () => signOut(runtime) });
   return () =>
     requestConfirmation({
       title: t('account.signOutTitle'),
@@ -52,13 +45,11 @@ export function useDeleteAllData(): { isPending: boolean; confirmDeletion: () =>
   const runtime = useRuntime();
   const showToast = useShowToast();
   const requestConfirmation = useRequestConfirmation();
-  const resetCachedData = useResetCachedData();
   const { isSessionExpired } = useSyncState();
 
   const deleteFromPhone = useAppMutation({
     mutationFn: async (resultText: string) => {
       await deletePhoneData(runtime);
-      await resetCachedData();
       showToast({ text: resultText });
     },
   });

@@ -117,7 +117,10 @@ export function Chat({ conversation }: { conversation: Conversation }): ReactEle
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.turns}
-        onContentSizeChange={() => scrollViewRef.current?.scrollToEnd()}
+        onContentSizeChange={() => {
+          // The picture stays in view until the learner has described it.
+          if (!card.scene || exchanges.length > 1 || turnError) scrollViewRef.current?.scrollToEnd();
+        }}
       >
         {card.scene && <SceneImage scene={card.scene} />}
         <Transcript exchanges={exchanges} showsHelp={mode === 'practice'} />

@@ -5,6 +5,7 @@ import { TEXT_LIMITS } from '../../../../api/textLimits';
 import { IconButton } from '../../../../components/atoms';
 import { SpanishInput } from '../../../../components/molecules';
 import { SpeechFailureNotice, Waveform } from '../../../../components/organisms';
+import { useIsKeyboardVisible } from '../../../../hooks/app/useIsKeyboardVisible';
 import { useIsOnline } from '../../../../hooks/app/useIsOnline';
 import { useDictation } from '../../../../hooks/audio/useDictation';
 import { formatLengthError } from '../../../../i18n/formatters';
@@ -19,6 +20,7 @@ export function Composer({
 }): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const appendToDraft = (transcript: string): string => `${draft} ${transcript}`.trim();
   const { isListening, liveTranscript, failure, startListening, stopListening } = useDictation(transcript =>
     setDraft(appendToDraft(transcript)),
@@ -53,7 +55,9 @@ export function Composer({
 
   return (
     <>
-      {draft === '' && <SpeechFailureNotice failure={failure} />}
+      {(draft === '' || failure !== 'permissionDenied') && !isKeyboardVisible && (
+        <SpeechFailureNotice failure={failure} />
+      )}
       {isListening && <Waveform />}
       <SpanishInput
         multiline

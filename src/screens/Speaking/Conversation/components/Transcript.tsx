@@ -19,7 +19,9 @@ function ExaminerBubble({ turn: { spanish, translation }, showsHelp, autoPlays }
   const [showsTranslation, setShowsTranslation] = useState(false);
   return (
     <Row align="flex-end" style={styles.examinerTurn}>
-      <Logo size={28} />
+      <View>
+        <Logo size={28} />
+      </View>
       <Card gap="none" style={styles.examinerBubble}>
         {showsHelp ? (
           <TappableText markup={spanish} />

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { pick } from 'es-toolkit';
-import { useState } from 'react';
+
 import { useRuntime } from '../../../../context/RuntimeContext';
 import { getDocument } from '../../../../database/content/documents';
 import {
@@ -10,11 +10,11 @@ import {
   type AiSession,
   type ConversationResult,
 } from '../../../../database/user/aiSessions';
-import { getLocalValue } from '../../../../database/user/localValues';
+import { getLocalValue, type UnsentTurn } from '../../../../database/user/localValues';
 import type { OralCard } from '../../../../domain/speaking/oralTasks';
 import { createLessonCompletedEvent, type NewStudyEvent } from '../../../../domain/study/events';
 import { useAiRequest } from '../../../../hooks/ai/useAiRequest';
-import { useSnapshotQuery } from '../../../../hooks/data/useLocalQueries';
+import { useSnapshotQuery, useUserDataQuery } from '../../../../hooks/data/useLocalQueries';
 import { useStoredState } from '../../../../hooks/data/useLocalValue';
 import type { RootStackParamList } from '../../../../navigation/types';
 import { createAiRatingEvent, createCorrectionEvents } from '../../../../services/study/aiResults';
@@ -27,11 +27,13 @@ export interface InitialConversation {
   attemptId: string | undefined;
   /** False if another task of the same mock exam has already been charged. */
   openingCostsUse: boolean;
-  draft: string;
+  unsentTurn: UnsentTurn;
   notes: string;
 }
 
-export interface Conversation extends Omit<ConversationResult, 'card'>, Omit<InitialConversation, 'session'> {
+export interface Conversation
+  extends Omit<ConversationResult, 'card'>, Omit<InitialConversation, 'session' | 'unsentTurn'> {
+  draft: string;
   isAwaitingTurn: boolean;
   isAwaitingReport: boolean;
   turnError: Error | null;
@@ -70,7 +72,7 @@ export function useInitialConversationQuery({
       },
       openingCostsUse:
         attemptId === undefined || (await listAiSessions(userDatabase, 'conversation', attemptId)).length === 0,
-      draft: (await getLocalValue(userDatabase, `unsentTurn:${conversationId}`)) ?? '',
+      unsentTurn: (await getLocalValue(userDatabase, `unsentTurn:${conversationId}`)) ?? { exchangeIndex: 0, text: '' },
       notes: (await getLocalValue(userDatabase, `notes:${attemptId ?? 'practice'}:${cardId}`)) ?? '',
     };
   });
@@ -79,30 +81,34 @@ export function useInitialConversationQuery({
 export function useConversation(initial: InitialConversation): Conversation {
   const { card, session, attemptId, openingCostsUse } = initial;
   const { userDatabase, studyLog } = useRuntime();
-  const [result, setResult] = useState(session.result);
-  const [draft, setDraft] = useStoredState(`unsentTurn:${session.id}`, initial.draft);
+  // The stored session also has the reply to a turn that was sent before this screen was reopened.
+  const storedSession = useUserDataQuery(['conversation', session.id], () =>
+    findAiSession(userDatabase, 'conversation', session.id),
+  ).data;
+  const { result } = storedSession ?? session;
+  const exchangeIndex = result.exchanges.length;
+  const [unsentTurn, setUnsentTurn] = useStoredState(`unsentTurn:${session.id}`, initial.unsentTurn);
   const [notes, setNotes] = useStoredState(`notes:${attemptId ?? 'practice'}:${card.id}`, initial.notes);
 
   async function storeResult(newResult: ConversationResult, events: NewStudyEvent[]): Promise<void> {
     await saveAiSession(userDatabase, { ...session, result: newResult });
     await studyLog.appendEvents(events);
-    setResult(newResult);
   }
 
   const turnRequest = useAiRequest(
     '/ai/conversation',
-    async (reply, { text }) => {
-      await storeResult(
+    session.id,
+    (reply, { text }) =>
+      storeResult(
         { ...result, exchanges: [...result.exchanges, { learnerText: text, reply }] },
         createCorrectionEvents(reply.corrections),
-      );
-      if (text !== null) setDraft('');
-    },
+      ),
     { costsUse: openingCostsUse && result.exchanges.length === 0 },
   );
 
   const reportRequest = useAiRequest(
     '/ai/conversation/report',
+    session.id,
     report =>
       storeResult({ ...result, report }, [
         createLessonCompletedEvent('speaking', card),
@@ -117,12 +123,12 @@ export function useConversation(initial: InitialConversation): Conversation {
     card,
     attemptId,
     openingCostsUse,
-    draft,
+    draft: unsentTurn.exchangeIndex === exchangeIndex ? unsentTurn.text : '',
     notes,
     isAwaitingTurn: turnRequest.isPending,
     isAwaitingReport: reportRequest.isPending,
     turnError: turnRequest.error,
-    setDraft,
+    setDraft: text => setUnsentTurn({ exchangeIndex, text }),
     setNotes,
     sendTurn: text =>
       turnRequest.sendRequest({

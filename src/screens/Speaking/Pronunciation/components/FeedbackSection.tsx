@@ -21,7 +21,7 @@ export function FeedbackSection({ target, transcript, isTyped }: FeedbackSection
   const runtime = useRuntime();
   const [level] = useSetting('targetLevel');
   const latestResult = useAiSessionsQuery('pronunciationFeedback', target).data?.[0]?.result;
-  const request = useAiRequest('/ai/feedback', (reply, input) =>
+  const request = useAiRequest('/ai/feedback', target, (reply, input) =>
     storeAiResult(runtime, 'pronunciationFeedback', target, { transcript: input.transcript, reply }),
   );
   return (

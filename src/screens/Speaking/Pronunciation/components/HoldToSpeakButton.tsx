@@ -33,7 +33,7 @@ export function HoldToSpeakButton({ dictation }: { dictation: DictationControls 
         onPress={() => (isListening ? stopListening() : startListening())}
         style={[styles.button, isListening && styles.listeningButton]}
       >
-        <Icon name={isListening ? 'stop' : 'microphone'} color={isListening ? 'onAccent' : 'accent'} size={34} />
+        <Icon name={isListening ? 'stop' : 'microphone'} color={isListening ? 'onAccent' : 'onPrimary'} size={34} />
       </Touchable>
       <AppText color="neutral" isCentered>
         {t(isListening ? 'pronunciation.releaseHint' : 'pronunciation.holdHint')}
@@ -51,7 +51,7 @@ const useStyles = createThemedStyles(({ colors, surfaces }) => ({
     borderRadius: RADII.pill,
     borderWidth: 9,
     borderColor: colors.border,
-    backgroundColor: BRAND.navy,
+    backgroundColor: colors.primary,
   },
   listeningButton: { borderColor: surfaces.lime, backgroundColor: BRAND.lime },
 }));

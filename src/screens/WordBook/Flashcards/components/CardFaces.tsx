@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Badge, Column, Divider } from '../../../../components/atoms';
-import { MarkupText, WordClassBadge } from '../../../../components/molecules';
+import { MarkupText, TileIllustration, WordClassBadge } from '../../../../components/molecules';
 import { PlayWordButton, WordDisplay } from '../../../../components/organisms';
 import { checkTypedAnswer } from '../../../../domain/exercises/checkAnswer';
 import { createCloze, type FlashcardMode } from '../../../../domain/flashcards/modes';
-import type { Flashcard } from '../../../../services/study/dueCards';
+import type { Flashcard } from '../../../../services/study/savedWords';
 
 interface CardFaceProps {
   card: Flashcard;
@@ -18,7 +18,12 @@ export function CardFront({ card: { entry, contextSentence }, mode }: CardFacePr
     case 'spanish':
       return <WordDisplay entry={entry} />;
     case 'listening':
-      return <PlayWordButton entry={entry} variant="accent" label={t('flashcards.playWord')} autoPlays />;
+      return (
+        <Column gap="xl" align="center">
+          <TileIllustration icon="headphones" />
+          <PlayWordButton entry={entry} variant="accent" label={t('flashcards.playWord')} autoPlays />
+        </Column>
+      );
     case 'meaning':
       return (
         <>

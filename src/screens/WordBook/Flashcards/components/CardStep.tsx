@@ -6,7 +6,7 @@ import { SpanishInput } from '../../../../components/molecules';
 import { SessionScreen } from '../../../../components/templates';
 import { useAnimatedProgress } from '../../../../hooks/app/useAnimatedProgress';
 import { useSetting } from '../../../../hooks/app/useSetting';
-import type { Flashcard } from '../../../../services/study/dueCards';
+import type { Flashcard } from '../../../../services/study/savedWords';
 import { RADII, SPACING } from '../../../../theme';
 import type { FlashcardSession } from '../hooks/useFlashcardSession';
 import { CardBack, CardFront } from './CardFaces';
@@ -67,7 +67,12 @@ export function CardStep({ card, session }: { card: Flashcard; session: Flashcar
             {isFlipped ? (
               <CardBack card={card} mode={mode} typedText={typedText} />
             ) : (
-              <CardFront card={card} mode={mode} />
+              <>
+                <CardFront card={card} mode={mode} />
+                <AppText variant="caption" color="neutral" isCentered>
+                  {t(`flashcards.prompts.${mode}`)}
+                </AppText>
+              </>
             )}
           </Card>
         </Pressable>
@@ -78,5 +83,5 @@ export function CardStep({ card, session }: { card: Flashcard; session: Flashcar
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1 },
-  card: { padding: SPACING.xl, borderRadius: RADII.sheet },
+  card: { paddingHorizontal: SPACING.xl, borderRadius: RADII.sheet, borderBottomWidth: 6 },
 });

@@ -7,7 +7,7 @@ import { createUndoEvents, type NewStudyEvent } from '../../../../domain/study/e
 import { useToday } from '../../../../hooks/app/useToday';
 import { useAppendEvents } from '../../../../hooks/data/useAppendEvents';
 import { useSnapshotQuery } from '../../../../hooks/data/useLocalQueries';
-import { loadDueCards, type Flashcard } from '../../../../services/study/dueCards';
+import { loadDueCards, type Flashcard } from '../../../../services/study/savedWords';
 
 interface Outcome {
   rating: ReviewRating;

@@ -9,7 +9,7 @@ import { useSnapshotQuery } from '../../../../hooks/data/useLocalQueries';
 
 /** More than a session needs, because each "I know this" brings in another word. */
 const CANDIDATE_COUNT = 100;
-const DISTRACTOR_POOL_SIZE = 40;
+const DISTRACTOR_POOL_SIZE = 150;
 
 export interface NewWords {
   level: Level;
