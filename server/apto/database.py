@@ -52,6 +52,8 @@ def create_database_engine(database_url: str) -> Engine:
         # Under REPEATABLE READ, a count taken after waiting for a row lock reads a snapshot from before the wait.
         isolation_level="READ COMMITTED",
         pool_pre_ping=True,
+        # Every transaction already ends with a commit or a rollback, so the pool's own rollback is redundant.
+        pool_reset_on_return=None,
         hide_parameters=True,
         connect_args={"charset": "utf8mb4", "connect_timeout": 3, "read_timeout": 60},
     )

@@ -14,7 +14,8 @@ export interface UnsentTurn {
 export interface LocalValues {
   ownerAccountId: string;
   syncCursor: number;
-  hasPulledWholeLog: boolean;
+  /** The server sequence up to which pulled events are reflected in the projections. */
+  projectedSequence: number;
   dailyPlan: { signature: string; steps: PlanStep[] };
   [key: `sentenceIndex:${string}`]: number;
   [key: `positionMs:${string}`]: number;

@@ -18,7 +18,7 @@ export const MIGRATIONS: string[][] = [
     )`,
     'CREATE INDEX study_event_by_subject ON study_event (subject_id)',
     'CREATE INDEX study_event_by_day ON study_event (study_day, type)',
-    'CREATE INDEX study_event_unsynced ON study_event (local_sequence) WHERE server_sequence IS NULL',
+    'CREATE INDEX study_event_by_server_sequence ON study_event (server_sequence)',
     'CREATE INDEX study_event_undone ON study_event (undone_event_id) WHERE undone_event_id IS NOT NULL',
     `CREATE TABLE word_book_item (
       entry_id TEXT PRIMARY KEY,

@@ -1,4 +1,4 @@
-import { groupBy, sortBy, uniq, uniqBy } from 'es-toolkit';
+import { groupBy, sortBy, uniq } from 'es-toolkit';
 import sql, { type Sql } from 'sql-template-tag';
 import type { StudyEvent, StudyEventData } from '../../domain/study/events';
 import { getStudyDay } from '../../domain/studyDay';
@@ -26,7 +26,8 @@ function getCorrectness(data: StudyEventData): number | null {
   return data.type === 'questionAnswered' ? Number(data.isCorrect) : null;
 }
 
-function buildInsertStatement({ id, serverSequence, subjectId, occurredAt, data }: StoredEvent): Sql {
+/** The event replaces a stored one with its id. */
+export function buildInsertStatement({ id, serverSequence, subjectId, occurredAt, data }: StoredEvent): Sql {
   const undoneEventId = data.type === 'wordEventUndone' ? data.undoneEventId : null;
   return sql`INSERT OR REPLACE INTO study_event
     (id, server_sequence, subject_id, type, occurred_at, study_day, is_correct, undone_event_id, data)
@@ -35,28 +36,31 @@ function buildInsertStatement({ id, serverSequence, subjectId, occurredAt, data 
 }
 
 /**
- * Returns the statements that store events and recompute their subjects. An event replaces a stored one with its id.
+ * Returns the statements that recompute subjects from their stored events, followed by newEvents.
  * The log order is the server's, followed by the unsynced events in the order in which they were stored.
  */
-export async function buildStoreEventsStatements(database: SqlDatabase, events: StoredEvent[]): Promise<Sql[]> {
-  const subjectIds = uniq(events.map(event => event.subjectId));
+export async function buildRecomputeStatements(
+  database: SqlDatabase,
+  subjectIds: string[],
+  newEvents: StoredEvent[] = [],
+): Promise<Sql[]> {
   const rows = await queryInChunks<EventRow>(
     database,
-    subjectIds,
+    uniq(subjectIds),
     ids => sql`${SELECT_EVENTS} WHERE subject_id IN (${ids}) ORDER BY local_sequence`,
   );
-  const newEventIds = new Set(events.map(event => event.id));
-  const allEvents = [
-    ...rows.filter(row => !newEventIds.has(row.id)).map(parseEventRow),
-    ...uniqBy(events, event => event.id),
-  ];
-  const orderedEvents = sortBy(allEvents, [event => event.serverSequence ?? Infinity]);
-  return [
-    ...events.map(buildInsertStatement),
-    ...Object.entries(groupBy(orderedEvents, event => event.subjectId)).flatMap(([subjectId, subjectEvents]) =>
-      buildProjectionStatements(subjectId, subjectEvents),
-    ),
-  ];
+  const events = [...sortBy(rows, [row => row.serverSequence ?? Infinity]).map(parseEventRow), ...newEvents];
+  return Object.entries(groupBy(events, event => event.subjectId)).flatMap(([subjectId, subjectEvents]) =>
+    buildProjectionStatements(subjectId, subjectEvents),
+  );
+}
+
+export async function listSubjectIdsAfter(database: SqlDatabase, serverSequence: number): Promise<string[]> {
+  // Without INDEXED BY, SQLite scans the whole log in subject order to avoid a sort.
+  const rows = await database.query<{ subjectId: string }>(sql`
+    SELECT subject_id AS subjectId FROM study_event INDEXED BY study_event_by_server_sequence
+    WHERE server_sequence > ${serverSequence} GROUP BY subject_id`);
+  return rows.map(row => row.subjectId);
 }
 
 export async function listUnsyncedEvents(database: SqlDatabase, limit: number): Promise<StoredEvent[]> {

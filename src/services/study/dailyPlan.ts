@@ -54,7 +54,8 @@ async function loadSteps(
   dueCardCount: number,
 ): Promise<PlanStep[]> {
   // A plan made on a new phone before its first sync knows nothing of the account's history.
-  const signature = JSON.stringify([parameters, await getLocalValue(userDatabase, 'hasPulledWholeLog')]);
+  const hasSynced = (await getLocalValue(userDatabase, 'projectedSequence')) !== null;
+  const signature = JSON.stringify({ ...parameters, hasSynced });
   const storedPlan = await getLocalValue(userDatabase, 'dailyPlan');
   if (storedPlan?.signature === signature) return storedPlan.steps;
 

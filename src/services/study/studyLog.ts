@@ -1,12 +1,20 @@
+import { chunk } from 'es-toolkit';
 import uuid from 'react-native-uuid';
 import type { SqlDatabase } from '../../database/types';
 import { clearUserData } from '../../database/user/clearUserData';
 import { buildSetLocalValueStatement, getLocalValue, setLocalValue } from '../../database/user/localValues';
-import { buildStoreEventsStatements, type StoredEvent } from '../../database/user/studyEvents';
+import {
+  buildInsertStatement,
+  buildRecomputeStatements,
+  listSubjectIdsAfter,
+  type StoredEvent,
+} from '../../database/user/studyEvents';
 import type { NewStudyEvent } from '../../domain/study/events';
 import type { Clock } from '../interfaces/device';
 import { Observable } from '../observable';
 import { TaskQueue } from '../taskQueue';
+
+const SUBJECTS_PER_BATCH = 500;
 
 /** The only writer of study_event and its projections. Writes are queued, because each reads before it writes. */
 export class StudyLog {
@@ -28,19 +36,33 @@ export class StudyLog {
       serverSequence: null,
     }));
     return this.queue.enqueueTask(async () => {
-      await this.database.executeBatch(await buildStoreEventsStatements(this.database, events));
+      const subjectIds = events.map(event => event.subjectId);
+      const recomputeStatements = await buildRecomputeStatements(this.database, subjectIds, events);
+      await this.database.executeBatch([...events.map(buildInsertStatement), ...recomputeStatements]);
       this.lastChangeOrigin.setValue('local');
       return events.map(event => event.id);
     });
   }
 
   /** Stores a page of accountId's log with its cursor, unless the phone changed owner while it was being fetched. */
-  storePulledEvents(accountId: string, events: StoredEvent[], cursor: number, isLastPage: boolean): Promise<void> {
+  storePulledEvents(accountId: string, events: StoredEvent[], cursor: number): Promise<void> {
     return this.queue.enqueueTask(async () => {
       if ((await getLocalValue(this.database, 'ownerAccountId')) !== accountId) return;
-      const statements = await buildStoreEventsStatements(this.database, events);
-      if (isLastPage) statements.push(buildSetLocalValueStatement('hasPulledWholeLog', true));
+      const statements = events.map(buildInsertStatement);
       await this.database.executeBatch([...statements, buildSetLocalValueStatement('syncCursor', cursor)]);
+    });
+  }
+
+  /** Recomputes the subjects of the pulled events. Doing this once per sync, not per page, keeps a long sync linear. */
+  projectPulledEvents(): Promise<void> {
+    return this.queue.enqueueTask(async () => {
+      const projectedSequence = (await getLocalValue(this.database, 'projectedSequence')) ?? 0;
+      const cursor = (await getLocalValue(this.database, 'syncCursor')) ?? 0;
+      if (cursor === projectedSequence) return;
+      for (const subjectIds of chunk(await listSubjectIdsAfter(this.database, projectedSequence), SUBJECTS_PER_BATCH)) {
+        await this.database.executeBatch(await buildRecomputeStatements(this.database, subjectIds));
+      }
+      await setLocalValue(this.database, 'projectedSequence', cursor);
       this.lastChangeOrigin.setValue('server');
     });
   }

@@ -46,6 +46,7 @@ export class Synchronizer {
       this.status.setValue('syncing');
       try {
         await this.exchangePages(ownerAccountId);
+        await this.studyLog.projectPulledEvents();
         this.status.setValue('idle');
       } catch (error) {
         this.status.setValue('failed');
@@ -68,12 +69,7 @@ export class Synchronizer {
       const page = await this.api.post('/sync', { cursor, events: unsyncedEvents.map(serializeEvent) });
       const lastEvent = page.events.at(-1);
       if (!lastEvent) return;
-      await this.studyLog.storePulledEvents(
-        ownerAccountId,
-        page.events.map(parseEvent),
-        lastEvent.sequence,
-        !page.has_more,
-      );
+      await this.studyLog.storePulledEvents(ownerAccountId, page.events.map(parseEvent), lastEvent.sequence);
       hasMoreToPull = page.has_more;
     }
   }
