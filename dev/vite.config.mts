@@ -34,7 +34,7 @@ export default defineConfig({
     emptyOutDir: true,
     chunkSizeWarningLimit: 5000,
     reportCompressedSize: false,
-    rolldownOptions: { input: ['dev/index.html', 'dev/app.html'] },
+    rolldownOptions: { input: ['index.html', 'app.html'].map(fileName => `${import.meta.dirname}/${fileName}`) },
   },
   server: {
     port: Number(PREVIEW_PORT),

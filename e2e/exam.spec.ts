@@ -1,6 +1,6 @@
 import { readDocument } from '../test/content';
 import type { ExamTask } from '../src/domain/exams/types';
-import { openExam, rateMyself } from './support/actions';
+import { openExam, submitSelfRating } from './support/actions';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/phone';
 
@@ -53,12 +53,12 @@ test('a free learner completes an A1 exam offline, with a restart in the middle'
       await page.getByRole('button', { name: 'Self-assess' }).nth(taskIndex).click();
       if (taskIndex < 2) await phone.pressButton('Start speaking');
       await phone.pressButton('Finish and self-assess');
-      await rateMyself(phone, 2);
+      await submitSelfRating(phone, 2);
     }
     await phone.pressButton('See results');
     for (const { taskNumber } of exam.writing) {
       await phone.pressButton(`Writing Tarea ${taskNumber}`);
-      await rateMyself(phone, 2);
+      await submitSelfRating(phone, 2);
     }
   });
 

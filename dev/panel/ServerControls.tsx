@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import axios from 'axios';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 const MODEL_BEHAVIOURS: Record<string, object> = {
   replies: {},
@@ -17,6 +17,11 @@ export function ServerControls(): ReactElement {
     refetchInterval: 2000,
     retry: false,
   });
+  const [behaviourName, setBehaviourName] = useState('replies');
+  useEffect(() => {
+    if (mailQuery.isSuccess) void axios.put('/stand-ins/model-behaviour', MODEL_BEHAVIOURS[behaviourName]);
+  }, [behaviourName, mailQuery.isSuccess]);
+
   if (mailQuery.isError) return <p>The API is not running; the terminal says why. The offline features still work.</p>;
   return (
     <>
@@ -24,7 +29,7 @@ export function ServerControls(): ReactElement {
       <p>A stand-in with canned replies, unless MODEL_BASE_URL is set. The only error it corrects is “yo gusto”.</p>
       <label>
         The stand-in
-        <select onChange={event => void axios.put('/stand-ins/model-behaviour', MODEL_BEHAVIOURS[event.target.value])}>
+        <select value={behaviourName} onChange={event => setBehaviourName(event.target.value)}>
           {Object.keys(MODEL_BEHAVIOURS).map(name => (
             <option key={name}>{name}</option>
           ))}

@@ -10,7 +10,7 @@ const SLOW_RESPONSE_MS = 5000;
 const PLAN_DAYS = { monthly: 30, yearly: 365 };
 
 export function createSubscriptionFake(controls: Controls, device: Pick<Device, 'getId'>): SubscriptionService {
-  async function reachStore(): Promise<void> {
+  async function simulateStoreRequest(): Promise<void> {
     const { nextPurchase } = controls.getValue();
     if (nextPurchase === 'store unavailable') throw new Error('the store fake is set to be unavailable');
     if (nextPurchase === 'slow') await delay(SLOW_RESPONSE_MS);
@@ -35,23 +35,23 @@ export function createSubscriptionFake(controls: Controls, device: Pick<Device, 
     },
 
     getPlans: async () => {
-      await reachStore();
-      const common = { currencyCode: 'TWD', isTrialEligible: controls.getValue().subscription === 'none' };
+      await simulateStoreRequest();
+      const sharedOfferFields = { currencyCode: 'TWD', isTrialEligible: controls.getValue().subscription === 'none' };
       return [
-        { ...common, plan: 'yearly', price: 1990, displayPrice: 'NT$1,990' },
-        { ...common, plan: 'monthly', price: 290, displayPrice: 'NT$290' },
+        { ...sharedOfferFields, plan: 'yearly', price: 1990, displayPrice: 'NT$1,990' },
+        { ...sharedOfferFields, plan: 'monthly', price: 290, displayPrice: 'NT$290' },
       ];
     },
 
     purchase: async purchasedPlan => {
-      await reachStore();
+      await simulateStoreRequest();
       const { nextPurchase, subscription } = controls.getValue();
       if (nextPurchase === 'refused' || nextPurchase === 'pending' || nextPurchase === 'cancelled') return nextPurchase;
       controls.mergeValue({ purchasedPlan, subscription: subscription === 'none' ? 'trial' : 'premium' });
       return 'purchased';
     },
 
-    restore: reachStore,
+    restore: simulateStoreRequest,
     finishPurchase: () => Promise.resolve(),
     subscribe: listener => subscribeToControl(controls, 'subscription', listener),
   };

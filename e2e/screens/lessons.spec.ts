@@ -1,5 +1,5 @@
 import { readDocument } from '../../test/content';
-import { answerCorrectly, completeExercises, openLesson } from '../support/actions';
+import { submitCorrectAnswer, completeExercises, openLesson } from '../support/actions';
 import { test } from '../support/fixtures';
 
 test('grammar', async ({ phone, t, captureScreen }) => {
@@ -28,7 +28,7 @@ test('grammar', async ({ phone, t, captureScreen }) => {
   await captureScreen('grammar-ai-explanation');
   await phone.goBack();
   await phone.pressButton(t('grammar.practise', { count: exercises.length }));
-  await answerCorrectly(phone, exercises[0]!);
+  await submitCorrectAnswer(phone, exercises[0]!);
   await captureScreen('grammar-exercise-correct');
   await phone.pressButton(t('common.continue'));
   await completeExercises(phone, exercises.slice(1, -1));

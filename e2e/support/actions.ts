@@ -49,7 +49,7 @@ export async function openLesson(phone: Phone, activity: 'grammar' | 'reading', 
   await phone.getText(titleEs).click();
 }
 
-export async function answerCorrectly(phone: Phone, exercise: Exercise) {
+export async function submitCorrectAnswer(phone: Phone, exercise: Exercise) {
   if (exercise.type === 'choice') return phone.page.getByRole('radio').nth(exercise.answerIndex).click();
   if (exercise.type === 'cloze') await phone.getField(phone.t('exercises.yourAnswer')).fill(exercise.answers[0]!);
   else
@@ -60,7 +60,7 @@ export async function answerCorrectly(phone: Phone, exercise: Exercise) {
 
 export async function completeExercises(phone: Phone, exercises: Exercise[]) {
   for (const exercise of exercises) {
-    await answerCorrectly(phone, exercise);
+    await submitCorrectAnswer(phone, exercise);
     await phone.pressButton(phone.t('common.continue'));
   }
 }
@@ -100,7 +100,7 @@ export async function submitObjectiveTest(phone: Phone) {
   await phone.pressButton(phone.t('exams.submit'));
 }
 
-export async function rateMyself(phone: Phone, band: number) {
+export async function submitSelfRating(phone: Phone, band: number) {
   await expect(phone.getButton(phone.t('rating.save'))).toBeVisible();
   for (const radio of await phone.page.getByRole('radio', { name: String(band), exact: true }).all())
     await radio.click();

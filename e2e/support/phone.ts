@@ -73,7 +73,7 @@ export class Phone {
 
   /** A string matches the start of the accessible name, which can go on with a subtitle. */
   getButton(name: string | RegExp): Locator {
-    return this.page.getByRole('button', { name: matchStart(name) }).last();
+    return this.page.getByRole('button', { name: createPrefixPattern(name) }).last();
   }
 
   getField(name: string): Locator {
@@ -86,7 +86,7 @@ export class Phone {
 
   async selectOption(name: string | RegExp) {
     await this.page
-      .getByRole('radio', { name: matchStart(name) })
+      .getByRole('radio', { name: createPrefixPattern(name) })
       .first()
       .click();
   }
@@ -124,6 +124,6 @@ export class Phone {
   }
 }
 
-function matchStart(name: string | RegExp): RegExp {
+function createPrefixPattern(name: string | RegExp): RegExp {
   return typeof name === 'string' ? new RegExp(`^${escapeRegExp(name)}($|[\\s,，、（])`) : name;
 }

@@ -64,6 +64,17 @@ def test_restarting_an_unanswered_task_of_a_mock_exam_costs_nothing(client):
     assert client.get_remaining_count() == 4
 
 
+def test_concurrent_starts_of_one_mock_exam_cost_one_use(client, model):
+    model.behaviour = ModelBehaviour(delay_seconds=0.5)
+    exam_attempt_id = str(uuid4())
+
+    with ThreadPoolExecutor() as executor:
+        for _ in range(2):
+            executor.submit(send_turn, client, None, conversation_id=str(uuid4()), exam_attempt_id=exam_attempt_id)
+
+    assert client.get_remaining_count() == 4
+
+
 def test_deletion_during_a_turn_leaves_no_conversation(client, model):
     model.behaviour = ModelBehaviour(delay_seconds=1)
 

@@ -12,6 +12,7 @@ it.each([
   ['the Chinese first', '房子：casa\n狗 - perro'],
   ['several pairs on a line', 'casa 房子 / perro 狗'],
   ['grammatical abbreviations', 'casa f.\nperro/a m.'],
+  ['two translations', 'casa 房子 house\n¡perro! 狗 - dog'],
   ['levels', 'casa,房子,A1\nB2\tperro'],
   ['spreadsheet cells', '1\tcasa\thouse\n2\tperro\tdog'],
   ['quoted CSV', '\ufeff"casa","house"\n"perro","dog"'],

@@ -7,7 +7,7 @@ export const MAX_IMPORT_TERM_COUNT = 1000;
 
 const SPANISH_TERM_PATTERN = /[A-Za-zÀ-ÖØ-öø-ÿ]+(?:[ -][A-Za-zÀ-ÖØ-öø-ÿ]+)*/g;
 // Parentheses, a translation after the word, a feminine ending ("perro/a") and a dictionary abbreviation ("f.").
-const ANNOTATION_PATTERN = /\(.*?\)|(?<=[a-zà-ÿ.)])( [-–—=] | ?:).*|(\/-?|, -)as?(?![a-zà-ÿ])| ([mfnv]|adj|adv)\./g;
+const ANNOTATION_PATTERN = /\(.*?\)|( [-–—=] |:)(?<=[a-zà-ÿ].*).*|(\/-?|, -)as?(?![a-zà-ÿ])| ([mfnv]|adj|adv)\./g;
 
 export function formatHeadword({ article, lemma }: Pick<Entry, 'article' | 'lemma'>): string {
   return article ? `${article} ${lemma}` : lemma;
@@ -30,12 +30,24 @@ export function createWordBookCsv(words: { entry: Entry; contextSentence: string
   return Papa.BYTE_ORDER_MARK + Papa.unparse(rows, { quotes: true, escapeFormulae: true });
 }
 
+/** In "casa 房子 perro 狗" both terms are Spanish. In "rojo 紅色 red" the last one is a translation. */
+function parseListItem(item: string): string[] {
+  const terms = item.match(SPANISH_TERM_PATTERN) ?? [];
+  const endsWithTranslation =
+    terms.length > 1 && /[\u3040-\u9fff][^\p{L}]*[a-z][a-z .]*$/u.test(item) && /^[^\p{L}]*[a-zà-ÿ]/u.test(item);
+  return endsWithTranslation ? terms.slice(0, -1) : terms;
+}
+
 function parseLine(line: string): string[] {
   // A spreadsheet row or quoted CSV row has its word in the first cell with letters.
   const isTableRow = /\t|^\W*"/.test(line);
-  const terms = (isTableRow ? line : line.replace(ANNOTATION_PATTERN, ',')).match(SPANISH_TERM_PATTERN);
-  if (terms) return isTableRow ? terms.slice(0, 1) : terms;
-  return /\p{L}/u.test(line) ? [line.trim()] : [];
+  const terms = isTableRow
+    ? (line.match(SPANISH_TERM_PATTERN) ?? []).slice(0, 1)
+    : line
+        .replace(ANNOTATION_PATTERN, ',')
+        .split(/[,;、/]/)
+        .flatMap(parseListItem);
+  return terms.length === 0 && /\p{L}/u.test(line) ? [line.trim()] : terms;
 }
 
 /**

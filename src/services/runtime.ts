@@ -48,6 +48,8 @@ export async function createRuntime(services: AppServices): Promise<AppRuntime> 
   const packs = new PackLibrary(services.fileSystem, downloader);
 
   await Promise.all([migrateUserDatabase(userDatabase), session.restoreCredentials(), packs.loadStates()]);
+  // Completes a sync during which the app was killed.
+  await studyLog.projectPulledEvents();
   // iOS keeps keychain entries after an uninstall, so credentials count only together with their account's database.
   if (session.accountId !== (await getLocalValue(userDatabase, 'ownerAccountId'))) await session.clearCredentials();
 

@@ -1,7 +1,7 @@
 import type { ObjectiveTestName, TaskFormat, WritingTaskFormat } from '../../../src/domain/exams/formats';
 import type { ScriptLine } from '../../../src/domain/exercises/types';
 import { isQuotedFrom } from '../questions/evidence';
-import { hasDistinctOptions } from '../questions/placeAnswers';
+import { hasDistinctOptions } from '../questions/shuffleOptions';
 import { checkWordCount } from '../sources/checkWordCount';
 import type { ItemSource, OptionSource, TaskSource, WritingTaskSource } from './taskSchema';
 

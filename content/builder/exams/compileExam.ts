@@ -3,7 +3,7 @@ import { EXAM_FORMATS, type ObjectiveTestName, type TaskFormat } from '../../../
 import type { ExamItem, ExamSummary, ExamTask, MockExam, WritingTask } from '../../../src/domain/exams/types';
 import type { ChoiceOption, Recording, ScriptLine } from '../../../src/domain/exercises/types';
 import { shuffleWithSeed } from '../../../src/domain/random';
-import { createAnswerPlacer } from '../questions/placeAnswers';
+import { createOptionShuffler } from '../questions/shuffleOptions';
 import { renderIllustration } from './illustrations';
 import type { ExamSource } from './schema';
 import type { OptionSource, TaskSource } from './taskSchema';
@@ -19,7 +19,7 @@ function compileRecording(audioKey: string, lines: ScriptLine[] | undefined): Re
 function compileTask(source: TaskSource, format: TaskFormat): Omit<ExamTask, 'test' | 'taskNumber'> {
   // The pool of an assign task names its texts or speakers, so it keeps their order.
   const pool = source.pool && (format.kind === 'assign' ? source.pool : shuffleWithSeed(source.pool, source.id));
-  const placeAnswer = createAnswerPlacer(source.id, source.items.length);
+  const shuffleOptions = createOptionShuffler(source.id, source.items.length);
 
   const items = source.items.map(({ answer, distractors = [], answerKey, passage, script, ...item }): ExamItem => ({
     ...item,
@@ -27,7 +27,7 @@ function compileTask(source: TaskSource, format: TaskFormat): Omit<ExamTask, 'te
     passages: passage && [passage],
     recording: compileRecording(item.id, script),
     ...(answer
-      ? placeAnswer({ answer: compileOption(answer), distractors: distractors.map(compileOption) })
+      ? shuffleOptions({ answer: compileOption(answer), distractors: distractors.map(compileOption) })
       : { answerIndex: (pool ?? []).findIndex(option => option.key === answerKey) }),
   }));
   return {

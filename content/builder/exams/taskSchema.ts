@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { VOICES } from '../../../src/domain/exercises/types';
-import { OPTION_COUNT } from '../questions/placeAnswers';
+import { OPTION_COUNT } from '../questions/shuffleOptions';
 import {
   chineseTextSchema,
   isSpeakable,

@@ -3,7 +3,7 @@ import { GAP_MARKER } from '../../../src/domain/exercises/types';
 import { GRAMMAR_CATEGORIES } from '../../../src/domain/lessons';
 import { LEVELS } from '../../../src/domain/levels';
 import { normalizeInput } from '../../../src/domain/spanish/text';
-import { hasDistinctOptions, OPTION_COUNT } from '../questions/placeAnswers';
+import { hasDistinctOptions, OPTION_COUNT } from '../questions/shuffleOptions';
 import type { SourceLocation } from '../sources/sourceError';
 import {
   chineseTextSchema,

@@ -2,13 +2,13 @@ import { omit } from 'es-toolkit';
 import type { ChoiceExercise } from '../../../src/domain/exercises/types';
 import type { ReadingText } from '../../../src/domain/lessons';
 import { countWords } from '../../../src/domain/spanish/text';
-import { createAnswerPlacer } from '../questions/placeAnswers';
+import { createOptionShuffler } from '../questions/shuffleOptions';
 import { joinSentences, type ReadingSource } from './schema';
 
 export function compileReadingText(source: ReadingSource): ReadingText {
-  const placeAnswer = createAnswerPlacer(source.id, source.questions.length);
+  const shuffleOptions = createOptionShuffler(source.id, source.questions.length);
   const questions = source.questions.map((question): ChoiceExercise => {
-    const { options, answerIndex } = placeAnswer(question);
+    const { options, answerIndex } = shuffleOptions(question);
     return {
       ...omit(question, ['answer', 'distractors']),
       type: 'choice',

@@ -4,7 +4,7 @@ import { READING_TYPES, type Sentence } from '../../../src/domain/lessons';
 import { LEVELS, type Level } from '../../../src/domain/levels';
 import { CURRICULUM_TOPICS } from '../../../src/domain/lexicon';
 import { isQuotedFrom } from '../questions/evidence';
-import { hasDistinctOptions, OPTION_COUNT } from '../questions/placeAnswers';
+import { hasDistinctOptions, OPTION_COUNT } from '../questions/shuffleOptions';
 import { checkWordCount } from '../sources/checkWordCount';
 import type { SourceLocation } from '../sources/sourceError';
 import { chineseTextSchema, sentenceSchema, slugSchema, spanishTextSchema } from '../sources/textSchemas';

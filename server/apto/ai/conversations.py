@@ -82,7 +82,11 @@ def load_unchanged_conversation(session: Session, conversation: Conversation) ->
     return stored_conversation or insert_conversation(session, conversation)
 
 
-def store_turn(session: Session, turn: ExaminerTurn, *, conversation: Conversation, learner_text: str | None) -> None:
+def store_turn(
+    session: Session, turn: ExaminerTurn, *, conversation: Conversation, learner_text: str | None, costs_use: bool
+) -> None:
+    if costs_use and list_exam_conversations(session, conversation.device_id, conversation.exam_attempt_id):
+        raise ApiError(ErrorCode.CONFLICT, "a concurrent request has already been charged for this mock exam")
     stored_conversation = load_unchanged_conversation(session, conversation)
     if stored_conversation.report_json:
         raise ApiError(ErrorCode.CONFLICT, "a concurrent request stored the conversation's report")

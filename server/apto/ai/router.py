@@ -68,7 +68,9 @@ async def take_turn(body: TurnRequest, resources: AppResources, meter: CurrentMe
         ExaminerTurn,
         partial(examiner.generate_turn, resources, conversation, body),
         costs_use=costs_use,
-        store_response=partial(conversations.store_turn, conversation=conversation, learner_text=body.text),
+        store_response=partial(
+            conversations.store_turn, conversation=conversation, learner_text=body.text, costs_use=costs_use
+        ),
     )
 
 

@@ -21,6 +21,7 @@ it.each([
   ['ｃａｓａ', 'casa'],
   ['cancio\u0301n', 'canción'],
   ['la casa', 'casa'],
+  ['la amo', 'amar'],
   ['el agua', 'agua'],
   ['unos libros', 'libro'],
   ['hermanas', 'hermano'],

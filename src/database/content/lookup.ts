@@ -1,4 +1,4 @@
-import { uniq, uniqBy } from 'es-toolkit';
+import { sortBy, uniq, uniqBy } from 'es-toolkit';
 import sql from 'sql-template-tag';
 import type { Entry } from '../../domain/lexicon';
 import { createCandidates } from '../../domain/lookup/candidates';
@@ -38,6 +38,12 @@ async function matchQueries(
   return new Map(lookups.map(({ query, candidates }) => [query, rankMatches(query, candidates, formsBySearchKey)]));
 }
 
+function isAgreeingNoun({ entry, tags }: EntryMatch, queryWithArticle: string): boolean {
+  if (entry.pos !== 'noun') return false;
+  if (/^(la|una)s? /.test(queryWithArticle)) return entry.gender !== 'm' || tags.some(tag => tag.startsWith('f'));
+  return entry.gender !== 'f' || entry.article === 'el';
+}
+
 export async function findSpanishMatchesOfEach(content: ContentSource, texts: string[]): Promise<EntryMatch[][]> {
   const queries = texts.map(normalizeInput);
   const matchesByQuery = await matchQueries(content, [...queries, ...queries.map(removeLeadingArticle)]);
@@ -47,9 +53,9 @@ export async function findSpanishMatchesOfEach(content: ContentSource, texts: st
     // "un poco" is an entry of its own, and "la casa" is a noun before it is a pronoun with a form of casar.
     const expressionMatches = matches.filter(match => match.tags.length === 0);
     const bareMatches = matchesByQuery.get(removeLeadingArticle(query)) ?? [];
-    const nounMatches = bareMatches.filter(match => match.entry.pos === 'noun');
+    const nounMatches = bareMatches.filter(match => isAgreeingNoun(match, query));
     const bestMatches = uniqBy([...expressionMatches, ...nounMatches, ...matches], match => match.entry.id);
-    return bestMatches.length > 0 ? bestMatches : bareMatches;
+    return bestMatches.length > 0 ? sortBy(bestMatches, [match => Number(!match.isExact)]) : bareMatches;
   });
 }
 

@@ -16,7 +16,9 @@ export interface LocalValues {
   syncCursor: number;
   /** The server sequence up to which pulled events are reflected in the projections. */
   projectedSequence: number;
-  dailyPlan: { signature: string; steps: PlanStep[] };
+  /** True from pulling another phone's events of earlier days until they have been projected. */
+  isPlanOutdated: boolean;
+  dailyPlan: { signature: string; steps: PlanStep[] } | null;
   [key: `sentenceIndex:${string}`]: number;
   [key: `positionMs:${string}`]: number;
   [key: `remainingSeconds:${string}`]: number;

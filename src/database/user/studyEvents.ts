@@ -63,6 +63,12 @@ export async function listSubjectIdsAfter(database: SqlDatabase, serverSequence:
   return rows.map(row => row.subjectId);
 }
 
+export async function areAllEventsStored(database: SqlDatabase, events: StoredEvent[]): Promise<boolean> {
+  const eventIds = events.map(event => event.id);
+  const rows = await queryInChunks(database, eventIds, ids => sql`SELECT id FROM study_event WHERE id IN (${ids})`);
+  return rows.length === eventIds.length;
+}
+
 export async function listUnsyncedEvents(database: SqlDatabase, limit: number): Promise<StoredEvent[]> {
   const rows = await database.query<EventRow>(
     sql`${SELECT_EVENTS} WHERE server_sequence IS NULL ORDER BY local_sequence LIMIT ${limit}`,

@@ -67,7 +67,7 @@ export function createWritingSubmissionEvents(
     const writing = drafts[taskId] ?? EMPTY_WRITING;
     const savedEvent: AttemptEventData = { type: 'writingSaved', taskId, ...writing };
     return writing.text.trim() === ''
-      ? [savedEvent, { type: 'taskRated', test: 'writing', taskNumber, rating: { bands: {}, rater: 'self' } }]
+      ? [savedEvent, { type: 'taskRated', test: 'writing', taskNumber, rating: { bands: {} } }]
       : [savedEvent];
   });
   return createAttemptEvents(attempt, ...taskEvents, { type: 'testSubmitted', test: 'writing' });

@@ -34,7 +34,8 @@ export interface QuestionEventData {
 
 export interface TaskRating {
   bands: CriterionValues;
-  rater: 'ai' | 'self';
+  /** Absent for a blank text, which gets band 0 without a rater. */
+  rater?: 'ai' | 'self';
 }
 
 /** subjectId is an attempt id. */

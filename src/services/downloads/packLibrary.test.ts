@@ -6,7 +6,7 @@ function createPack(fillByte: number) {
   return new Uint8Array(3_000_000).fill(fillByte);
 }
 
-async function interruptAfterFirstRange() {
+async function interruptDownloadAfterFirstRange() {
   const phone = await startRuntime();
   const remoteFile = serveFile(phone, createPack(1));
   phone.fetchFile
@@ -18,13 +18,13 @@ async function interruptAfterFirstRange() {
 }
 
 it('keeps the bytes of an interrupted download', async () => {
-  const { packs } = await interruptAfterFirstRange();
+  const { packs } = await interruptDownloadAfterFirstRange();
 
   expect(packs.states.getValue().A1).toEqual({ download: { downloadedByteCount: 2_097_152, failure: 'interrupted' } });
 });
 
 it('resumes from the bytes on disk after a restart', async () => {
-  const phone = await interruptAfterFirstRange();
+  const phone = await interruptDownloadAfterFirstRange();
   const { packs } = await createRuntime(phone.services);
 
   await packs.downloadPack('A1', phone.remoteFile);
@@ -34,7 +34,7 @@ it('resumes from the bytes on disk after a restart', async () => {
 });
 
 it('reports a pack that changed during the download', async () => {
-  const phone = await interruptAfterFirstRange();
+  const phone = await interruptDownloadAfterFirstRange();
   serveFile(phone, createPack(2));
 
   await phone.packs.downloadPack('A1', phone.remoteFile);
@@ -43,7 +43,7 @@ it('reports a pack that changed during the download', async () => {
 });
 
 it('discards a download with the wrong hash', async () => {
-  const { packs, files, remoteFile } = await interruptAfterFirstRange();
+  const { packs, files, remoteFile } = await interruptDownloadAfterFirstRange();
   files.set(`pack-A1/${remoteFile.sha256}.part`, new Blob(['damaged']));
 
   await packs.downloadPack('A1', remoteFile);
@@ -52,7 +52,7 @@ it('discards a download with the wrong hash', async () => {
 });
 
 it('reports a full disk', async () => {
-  const { packs, controls, remoteFile } = await interruptAfterFirstRange();
+  const { packs, controls, remoteFile } = await interruptDownloadAfterFirstRange();
   controls.mergeValue({ disk: 'full' });
 
   await packs.downloadPack('A1', remoteFile);
@@ -61,7 +61,7 @@ it('reports a full disk', async () => {
 });
 
 it('does not append the body of an error response', async () => {
-  const { packs, fetchFile, remoteFile } = await interruptAfterFirstRange();
+  const { packs, fetchFile, remoteFile } = await interruptDownloadAfterFirstRange();
   fetchFile.mockResolvedValue(new Response('Bad gateway', { status: 502 }));
 
   await packs.downloadPack('A1', remoteFile);
@@ -70,7 +70,7 @@ it('does not append the body of an error response', async () => {
 });
 
 it('deletes the bytes of a cancelled download', async () => {
-  const { packs, files } = await interruptAfterFirstRange();
+  const { packs, files } = await interruptDownloadAfterFirstRange();
 
   await packs.cancelDownload('A1');
 

@@ -53,9 +53,7 @@ async function loadSteps(
   progress: LevelProgress,
   dueCardCount: number,
 ): Promise<PlanStep[]> {
-  // A plan made on a new phone before its first sync knows nothing of the account's history.
-  const hasSynced = (await getLocalValue(userDatabase, 'projectedSequence')) !== null;
-  const signature = JSON.stringify({ ...parameters, hasSynced });
+  const signature = JSON.stringify(parameters);
   const storedPlan = await getLocalValue(userDatabase, 'dailyPlan');
   if (storedPlan?.signature === signature) return storedPlan.steps;
 

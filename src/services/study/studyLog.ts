@@ -4,12 +4,14 @@ import type { SqlDatabase } from '../../database/types';
 import { clearUserData } from '../../database/user/clearUserData';
 import { buildSetLocalValueStatement, getLocalValue, setLocalValue } from '../../database/user/localValues';
 import {
+  areAllEventsStored,
   buildInsertStatement,
   buildRecomputeStatements,
   listSubjectIdsAfter,
   type StoredEvent,
 } from '../../database/user/studyEvents';
 import type { NewStudyEvent } from '../../domain/study/events';
+import { addStudyDays, getStudyDay, getStudyDayEnd } from '../../domain/studyDay';
 import type { Clock } from '../interfaces/device';
 import { Observable } from '../observable';
 import { TaskQueue } from '../taskQueue';
@@ -49,6 +51,11 @@ export class StudyLog {
     return this.queue.enqueueTask(async () => {
       if ((await getLocalValue(this.database, 'ownerAccountId')) !== accountId) return;
       const statements = events.map(buildInsertStatement);
+      const yesterdayEnd = getStudyDayEnd(addStudyDays(getStudyDay(this.clock.getTime()), -1));
+      const earlierEvents = events.filter(event => event.occurredAt < yesterdayEnd);
+      if (!(await areAllEventsStored(this.database, earlierEvents))) {
+        statements.push(buildSetLocalValueStatement('isPlanOutdated', true));
+      }
       await this.database.executeBatch([...statements, buildSetLocalValueStatement('syncCursor', cursor)]);
     });
   }
@@ -62,7 +69,11 @@ export class StudyLog {
       for (const subjectIds of chunk(await listSubjectIdsAfter(this.database, projectedSequence), SUBJECTS_PER_BATCH)) {
         await this.database.executeBatch(await buildRecomputeStatements(this.database, subjectIds));
       }
-      await setLocalValue(this.database, 'projectedSequence', cursor);
+      if (await getLocalValue(this.database, 'isPlanOutdated')) await setLocalValue(this.database, 'dailyPlan', null);
+      await this.database.executeBatch([
+        buildSetLocalValueStatement('isPlanOutdated', false),
+        buildSetLocalValueStatement('projectedSequence', cursor),
+      ]);
       this.lastChangeOrigin.setValue('server');
     });
   }

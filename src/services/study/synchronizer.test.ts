@@ -6,6 +6,7 @@ import { createCredentials, startRuntime } from '../../../test/services';
 import { createEvents, RATED_GOOD, WORD_SAVED } from '../../../test/studyEvents';
 import type { ApiSchemas } from '../../api/types';
 import { queryCount } from '../../database/queryCount';
+import { getLocalValue, setLocalValue } from '../../database/user/localValues';
 import { countUnsyncedEvents } from '../../database/user/studyEvents';
 import { listWordBookItems } from '../../database/user/wordBook';
 import type { StudyEventData } from '../../domain/study/events';
@@ -15,7 +16,7 @@ const PULL_PAGE_SIZE = 4;
 
 /** A phone signed in to the account whose server-side log is serverLog. */
 async function connectPhone(serverLog: ApiSchemas['PulledEvent'][], clockOffsetDays = 0) {
-  const { runtime, mockApi } = await startRuntime({ clockOffsetDays });
+  const { runtime, mockApi, controls } = await startRuntime({ clockOffsetDays });
   const network = { losesResponse: false, beforeResponse: async () => {} };
   mockApi.onPost('/sync').reply(async config => {
     const { cursor, events } = JSON.parse(config.data as string) as ApiSchemas['SyncRequest'];
@@ -29,7 +30,17 @@ async function connectPhone(serverLog: ApiSchemas['PulledEvent'][], clockOffsetD
       : [200, { events: serverLog.slice(cursor, endIndex), has_more: serverLog.length > endIndex }];
   });
   await completeSignIn(runtime, createCredentials());
-  return { ...runtime, network };
+  return { ...runtime, network, controls };
+}
+
+function createServerLog(eventData: object[]): ApiSchemas['PulledEvent'][] {
+  return eventData.map((data, index) => ({
+    id: String(index),
+    sequence: index + 1,
+    subject_id: 'w00001',
+    occurred_at: 0,
+    data: JSON.stringify(data),
+  }));
 }
 
 const operationArbitrary = fc.record({
@@ -88,14 +99,7 @@ it('pushes more events than fit in one request', async () => {
 });
 
 it('applies the known events of a log written by a newer release', async () => {
-  const serverLog = [{ type: 'wordPinned' }, WORD_SAVED].map((data, index) => ({
-    id: String(index),
-    sequence: index + 1,
-    subject_id: 'w00001',
-    occurred_at: 0,
-    data: JSON.stringify(data),
-  }));
-  const phone = await connectPhone(serverLog);
+  const phone = await connectPhone(createServerLog([{ type: 'wordPinned' }, WORD_SAVED]));
 
   await phone.synchronizer.syncEvents();
 
@@ -110,4 +114,38 @@ it('discards a page that arrives after sign-out', async () => {
   await phone.synchronizer.syncEvents();
 
   expect(await listWordBookItems(phone.userDatabase)).toEqual([]);
+});
+
+it('applies the pages that arrived before a sync failed', async () => {
+  const phone = await connectPhone(createServerLog([WORD_SAVED, ...range(5).map(() => RATED_GOOD)]));
+  let responseCount = 0;
+  phone.network.beforeResponse = async () => void (phone.network.losesResponse = ++responseCount === 2);
+
+  await expect(phone.synchronizer.syncEvents()).rejects.toThrow('504');
+
+  expect(await listWordBookItems(phone.userDatabase)).toMatchObject([{ reps: 3 }]);
+});
+
+describe("today's plan", () => {
+  const PLAN = { signature: 'today', steps: [] };
+
+  it('is discarded when history from another phone arrives', async () => {
+    const phone = await connectPhone(createServerLog([WORD_SAVED]));
+    await setLocalValue(phone.userDatabase, 'dailyPlan', PLAN);
+
+    await phone.synchronizer.syncEvents();
+
+    expect(await getLocalValue(phone.userDatabase, 'dailyPlan')).toBeNull();
+  });
+
+  it('is kept when the phone uploads its own history', async () => {
+    const phone = await connectPhone([], -3);
+    await phone.studyLog.appendEvents(createEvents('w00001', WORD_SAVED));
+    phone.controls.mergeValue({ clockOffsetDays: 0 });
+    await setLocalValue(phone.userDatabase, 'dailyPlan', PLAN);
+
+    await phone.synchronizer.syncEvents();
+
+    expect(await getLocalValue(phone.userDatabase, 'dailyPlan')).toEqual(PLAN);
+  });
 });

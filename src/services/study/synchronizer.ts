@@ -45,8 +45,7 @@ export class Synchronizer {
       if (ownerAccountId === null) return;
       this.status.setValue('syncing');
       try {
-        await this.exchangePages(ownerAccountId);
-        await this.studyLog.projectPulledEvents();
+        await this.exchangePages(ownerAccountId).finally(() => this.studyLog.projectPulledEvents());
         this.status.setValue('idle');
       } catch (error) {
         this.status.setValue('failed');

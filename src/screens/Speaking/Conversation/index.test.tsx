@@ -75,7 +75,7 @@ it('retries a failed turn with the same idempotency key', async () => {
 });
 
 describe('a reply that arrives after its screen was closed', () => {
-  async function closeDuringTurn() {
+  async function closeScreenDuringTurn() {
     const phone = await sendFirstTurn('practice', 504, {});
     const reply = [200, { ...OPENING_TURN, spanish: '¿Y el té?' }] as const;
     phone.mockApi
@@ -87,7 +87,7 @@ describe('a reply that arrives after its screen was closed', () => {
   }
 
   it('replaces the draft in the reopened conversation', async () => {
-    await closeDuringTurn();
+    await closeScreenDuringTurn();
     await pressButton(/AI oral exam/);
     await pressButton(/In progress/);
 
@@ -98,7 +98,7 @@ describe('a reply that arrives after its screen was closed', () => {
   });
 
   it('is discarded after sign-out', async () => {
-    const { runtime } = await closeDuringTurn();
+    const { runtime } = await closeScreenDuringTurn();
     await act(() => signOut(runtime));
 
     await advanceTime(10_000);

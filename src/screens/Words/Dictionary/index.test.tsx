@@ -4,20 +4,20 @@ import { enterText, openTab, pressButton, renderApp } from '../../../../test/ren
 
 const SEARCH_LABEL = 'Spanish or English';
 
-async function searchOffline(text: string) {
+async function searchDictionaryOffline(text: string) {
   await renderApp({ controls: { network: 'offline' } });
-  await openTab('Dictionary');
+  await openTab('Search');
   await enterText(SEARCH_LABEL, text);
 }
 
 it('check 1: shows hacer with the form tag for "hicimos"', async () => {
-  await searchOffline('hicimos');
+  await searchDictionaryOffline('hicimos');
 
   expect(screen.getAllByRole('button', { name: /^hicimos/ })[0]).toHaveTextContent(/hacer.*Preterite · 1st plural/);
 });
 
 it('check 2: saves "ciudades" as one flashcard of ciudad', async () => {
-  await searchOffline('ciudades');
+  await searchDictionaryOffline('ciudades');
 
   await pressButton('Save ciudad to word book');
   await openTab('Words');
@@ -28,7 +28,7 @@ it('check 2: saves "ciudades" as one flashcard of ciudad', async () => {
 });
 
 it('check 3: does not save a word twice', async () => {
-  await searchOffline('ciudad');
+  await searchDictionaryOffline('ciudad');
   await pressButton('Save ciudad to word book');
 
   await pressButton('Saved ciudad');
@@ -39,13 +39,13 @@ it('check 3: does not save a word twice', async () => {
 });
 
 it.each(['ㄔ', 'ㄔㄥˊ'])('does not search for the Zhuyin composition %s', async text => {
-  await searchOffline(text);
+  await searchDictionaryOffline(text);
 
   expect(screen.getByText('Look up any form of a word')).toBeOnTheScreen();
 });
 
 it('never writes a value back to the search field', async () => {
-  await searchOffline('ㄔㄥˊ');
+  await searchDictionaryOffline('ㄔㄥˊ');
 
   await enterText(SEARCH_LABEL, '城市');
 
@@ -54,13 +54,13 @@ it('never writes a value back to the search field', async () => {
 });
 
 it('names the limit for an overlong query', async () => {
-  await searchOffline('a'.repeat(5000));
+  await searchDictionaryOffline('a'.repeat(5000));
 
   expect(screen.getByText('The limit is 80 characters. You have 5,000.')).toBeOnTheScreen();
 });
 
 it('lists an opened entry under recent searches', async () => {
-  await searchOffline('ciudades');
+  await searchDictionaryOffline('ciudades');
   await pressButton(/^ciudades/);
   await pressButton('Back');
 

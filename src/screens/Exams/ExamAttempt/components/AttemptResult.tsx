@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Badge, Button, IconTile } from '../../../../components/atoms';
+import { AppText, Button, IconTile } from '../../../../components/atoms';
 import { ListCard, ListRow, SectionHeader } from '../../../../components/molecules';
 import { Screen } from '../../../../components/templates';
 import { countCorrectItems } from '../../../../domain/exams/scoring';
@@ -12,6 +12,7 @@ import { ACTIVITY_STYLES } from '../../../../theme/activities';
 import type { AttemptProps } from '../../useAttempts';
 import { GroupCards } from './GroupCards';
 import { OralTaskCards } from './OralTaskCards';
+import { RatingBadge } from './RatingBadge';
 import { ResultHero } from './ResultHero';
 
 const WEAKEST_TASK_COUNT = 3;
@@ -55,13 +56,7 @@ export function AttemptResult({ exam, attempt }: AttemptProps): ReactElement {
                   leading={<IconTile {...ACTIVITY_STYLES.writing} />}
                   title={`${t('activities.writing')} Tarea ${taskNumber}`}
                   subtitle={t('writing.length', { count: countWords(attempt.writings[taskId]?.text ?? '') })}
-                  detail={
-                    rating ? (
-                      <Badge tone="green" icon="check" label={t(`results.raters.${rating.rater}`)} />
-                    ) : (
-                      <Badge tone="purple" label={t('results.unrated')} />
-                    )
-                  }
+                  detail={<RatingBadge rating={rating} />}
                   onPress={() => navigation.navigate('WritingRating', { attemptId: attempt.id, taskId })}
                 />
               );

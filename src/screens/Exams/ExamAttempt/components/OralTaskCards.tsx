@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import uuid from 'react-native-uuid';
-import { Badge, Button, Card, Column } from '../../../../components/atoms';
+import { Button, Card, Column } from '../../../../components/atoms';
 import { SectionHeader } from '../../../../components/molecules';
 import { AiButton } from '../../../../components/organisms';
 import { useAiGate } from '../../../../hooks/ai/useAiGate';
@@ -9,6 +9,7 @@ import { useAiSessionsQuery } from '../../../../hooks/ai/useAiSessions';
 import { formatOralTaskTitle } from '../../../../i18n/formatters';
 import { useAppNavigation } from '../../../../navigation/types';
 import type { AttemptProps } from '../../useAttempts';
+import { RatingBadge } from './RatingBadge';
 
 /** Each oral task, to take with the AI examiner or alone. All tasks with the examiner cost one use together. */
 export function OralTaskCards({ exam, attempt: { id: attemptId, ratings } }: AttemptProps): ReactElement {
@@ -34,7 +35,7 @@ export function OralTaskCards({ exam, attempt: { id: attemptId, ratings } }: Att
           <Card key={cardId}>
             <SectionHeader
               title={formatOralTaskTitle(t, { level: exam.level, taskNumber: index + 1 })}
-              action={rating && <Badge tone="green" icon="check" label={t(`results.raters.${rating.rater}`)} />}
+              action={rating && <RatingBadge rating={rating} />}
             />
             <Column gap="sm">
               <Button

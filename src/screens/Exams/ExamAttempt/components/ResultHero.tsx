@@ -18,9 +18,11 @@ export function ResultHero({ attempt }: { attempt: ExamAttempt }): ReactElement 
   const totalScore = sum(attempt.tests.map(test => testScores[test] ?? 0));
   const maxScore = attempt.tests.length * MAX_TEST_SCORE;
 
+  const needsRating = attempt.tests.some(test => testScores[test] === undefined);
+
   function formatHeadline(): string {
     if (result) return result.isPass ? '¡Enhorabuena!' : t('results.missingScore', { score: result.missingScore });
-    return t(attempt.tests.some(test => testScores[test] === undefined) ? 'results.needsRating' : 'results.testDone');
+    return t(needsRating ? 'results.needsRating' : 'results.testDone');
   }
 
   return (
@@ -28,7 +30,7 @@ export function ResultHero({ attempt }: { attempt: ExamAttempt }): ReactElement 
       <Row gap="lg">
         <ProgressRing size={104} fraction={totalScore / maxScore}>
           <AppText variant="title" maxFontSizeMultiplier={1}>
-            {totalScore.toFixed(1)}
+            {needsRating ? '–' : totalScore.toFixed(1)}
           </AppText>
           <AppText variant="caption" color="neutral" maxFontSizeMultiplier={1}>{`/ ${maxScore}`}</AppText>
         </ProgressRing>
@@ -41,9 +43,11 @@ export function ResultHero({ attempt }: { attempt: ExamAttempt }): ReactElement 
           <AppText role="heading" variant="subtitle">
             {formatHeadline()}
           </AppText>
-          <AppText variant="caption" color="neutral">
-            {t('results.rule', { score: GROUP_PASS_SCORE })}
-          </AppText>
+          {attempt.tests.length > 1 && (
+            <AppText variant="caption" color="neutral">
+              {t('results.rule', { score: GROUP_PASS_SCORE })}
+            </AppText>
+          )}
         </Column>
       </Row>
     </HeroCard>

@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { isChinese } from '../../../../domain/languages';
+import { useUiLanguage } from '../../../../i18n/useUiLanguage';
 import { formatExamTaskTitle } from '../../../../i18n/formatters';
 import { useAppNavigation } from '../../../../navigation/types';
 import type { DailyPlan, TrackedStep } from '../../../../services/study/dailyPlan';
@@ -14,7 +16,8 @@ export function useStepActions({ steps, progress }: DailyPlan): StepAction[] {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const lessons = [...progress.grammarItems, ...progress.readings, ...progress.oralCards];
-  const getLessonTitle = (lessonId: string): string => lessons.find(({ id }) => id === lessonId)?.titleZh ?? '';
+  const titleKey = isChinese(useUiLanguage()) ? 'titleZh' : 'titleEs';
+  const getLessonTitle = (lessonId: string): string => lessons.find(({ id }) => id === lessonId)?.[titleKey] ?? '';
 
   return steps.map((step): StepAction => {
     const count = step.remainingCount || ('itemCount' in step ? step.itemCount : 1);

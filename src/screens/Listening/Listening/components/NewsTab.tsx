@@ -11,7 +11,7 @@ export function NewsTab(): ReactElement {
   const programsQuery = useProgramsQuery();
   return (
     <>
-      <OfflineBanner feature="news" />
+      {programsQuery.data && <OfflineBanner feature="news" />}
       <QueryView query={programsQuery}>
         {programs =>
           programs.length === 0 ? (

@@ -30,16 +30,14 @@ export function Composer({
 
   const actions = (
     <>
-      {failure !== 'permissionDenied' && (
-        <IconButton
-          variant="accent"
-          size={SIZES.button}
-          icon={isListening ? 'stop' : 'microphone'}
-          label={t(isListening ? 'speech.stopSpeaking' : 'speech.startSpeaking')}
-          isDisabled={isBusy}
-          onPress={isListening ? stopListening : startListening}
-        />
-      )}
+      <IconButton
+        variant="accent"
+        size={SIZES.button}
+        icon={isListening ? 'stop' : 'microphone'}
+        label={t(isListening ? 'speech.stopSpeaking' : 'speech.startSpeaking')}
+        isDisabled={isBusy}
+        onPress={isListening ? stopListening : startListening}
+      />
       {draft.trim() !== '' && !isListening && (
         <IconButton
           variant="primary"
@@ -55,9 +53,7 @@ export function Composer({
 
   return (
     <>
-      {(draft === '' || failure !== 'permissionDenied') && !isKeyboardVisible && (
-        <SpeechFailureNotice failure={failure} />
-      )}
+      {!isKeyboardVisible && <SpeechFailureNotice failure={failure} />}
       {isListening && <Waveform />}
       <SpanishInput
         multiline

@@ -8,13 +8,13 @@ interface SourceOptions<TOption> {
   distractors: TOption[];
 }
 
-type PlaceAnswer = <TOption>(source: SourceOptions<TOption>) => { options: TOption[]; answerIndex: number };
+type ShuffleOptions = <TOption>(source: SourceOptions<TOption>) => { options: TOption[]; answerIndex: number };
 
 /**
  * Returns a function that orders the options of each of questionCount questions. Answer indexes are drawn without
  * replacement from a pool with one spare set, so they are evenly spread and the last cannot be deduced.
  */
-export function createAnswerPlacer(seed: string, questionCount: number): PlaceAnswer {
+export function createOptionShuffler(seed: string, questionCount: number): ShuffleOptions {
   const poolSize = (Math.ceil(questionCount / OPTION_COUNT) + 1) * OPTION_COUNT;
   const answerIndexes = shuffleWithSeed(range(poolSize), seed).map(index => index % OPTION_COUNT);
   return ({ answer, distractors }) => {

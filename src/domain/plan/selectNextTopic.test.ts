@@ -1,0 +1,15 @@
+import { selectNextTopic } from './selectNextTopic';
+
+const WORDS = [
+  { id: 'el', topic: 'function' as const },
+  { id: 'hola', topic: 'communication' as const },
+  { id: 'adiós', topic: 'communication' as const },
+];
+
+it('starts a beginner with greetings', () => {
+  expect(selectNextTopic(WORDS, new Set())).toBe('communication');
+});
+
+it('continues with the topic that is least learned', () => {
+  expect(selectNextTopic(WORDS, new Set(['hola']))).toBe('function');
+});
