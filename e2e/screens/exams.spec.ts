@@ -36,6 +36,20 @@ test('exam runner', async ({ phone, t, captureScreen }) => {
   await captureScreen('exam-self-rating');
 });
 
+test('writing practice', async ({ phone, t, captureScreen }) => {
+  await phone.launchApp();
+  await openExam(phone, 'A1', 1);
+  await phone.pressButton(`Tarea 2 · ${t('writing.practice')}`);
+  await phone.getField(t('writing.yourText')).fill('Hola, Ana. Soy en Madrid con mi familia. Yo gusto la ciudad.');
+  await phone.getButton(t('writing.check')).scrollIntoViewIfNeeded();
+  await captureScreen('writing-practice');
+  await phone.pressButton(t('writing.check'));
+  await captureScreen('writing-practice-check');
+  await phone.pressButton(t('writing.getFeedback'));
+  await phone.getText(t('writing.improved')).waitFor();
+  await captureScreen('writing-practice-feedback');
+});
+
 test('gapped text', async ({ phone, t, captureScreen }) => {
   await phone.launchApp({ controls: { subscription: 'premium' }, settings: { targetLevel: 'B1' } });
   await openExam(phone, 'B1', 1);

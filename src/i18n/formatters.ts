@@ -31,6 +31,10 @@ export function formatExamTaskTitle(t: TFunction, { test, taskNumber, genre }: E
   return t('exams.taskTitle', { test: t(`activities.${test}`), taskNumber, genre: t(`exams.genres.${genre}`) });
 }
 
+export function formatWritingTaskTitle(t: TFunction, { taskNumber }: { taskNumber: number }): string {
+  return `${t('activities.writing')} Tarea ${taskNumber}`;
+}
+
 export function formatOralTaskTitle(t: TFunction, task: Pick<OralCardSummary, 'level' | 'taskNumber'>): string {
   return `Tarea ${task.taskNumber} · ${t(`speaking.kinds.${getOralTaskFormat(task).kind}`)}`;
 }

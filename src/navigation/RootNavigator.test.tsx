@@ -24,6 +24,7 @@ it.each([
   ['TaskPractice', { examId: 'a2-exam-1', taskId: 'a2-exam-1-r1' }],
   ['ExamAttempt', { attemptId: 'attempt' }],
   ['ItemReview', { attemptId: 'attempt' }],
+  ['WritingPractice', { examId: 'a2-exam-1', taskId: 'a2-exam-1-w1' }],
   ['WritingRating', { attemptId: 'attempt', taskId: 'a2-exam-1-w1' }],
   ['OralSelfRating', { attemptId: 'attempt', cardId: 'a2-oral-1-1' }],
 ] as const)('locks A2 content on the %s route', async (name, params) => {

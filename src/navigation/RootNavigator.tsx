@@ -10,6 +10,7 @@ import { MistakePracticeScreen } from '../screens/Exams/MistakePractice';
 import { MistakesScreen } from '../screens/Exams/Mistakes';
 import { OralSelfRatingScreen } from '../screens/Exams/OralSelfRating';
 import { TaskPracticeScreen } from '../screens/Exams/TaskPractice';
+import { WritingPracticeScreen } from '../screens/Exams/WritingPractice';
 import { WritingRatingScreen } from '../screens/Exams/WritingRating';
 import { ConjugationDrillScreen } from '../screens/Grammar/ConjugationDrill';
 import { GrammarExplanationScreen } from '../screens/Grammar/GrammarExplanation';
@@ -62,6 +63,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Mistakes" component={MistakesScreen} />
           <Stack.Screen name="OralSelfRating" component={OralSelfRatingScreen} />
           <Stack.Screen name="TaskPractice" component={TaskPracticeScreen} />
+          <Stack.Screen name="WritingPractice" component={WritingPracticeScreen} />
           <Stack.Screen name="WritingRating" component={WritingRatingScreen} />
           <Stack.Screen name="ConjugationDrill" component={ConjugationDrillScreen} />
           <Stack.Screen name="GrammarExplanation" component={GrammarExplanationScreen} />

@@ -55,6 +55,7 @@ export type RootStackParamList = {
   TaskPractice: { examId: string; taskId: string };
   ExamAttempt: { attemptId: string };
   ItemReview: { attemptId: string };
+  WritingPractice: { examId: string; taskId: string };
   WritingRating: { attemptId: string; taskId: string };
   OralSelfRating: { attemptId: string; cardId: string };
   Mistakes: undefined;

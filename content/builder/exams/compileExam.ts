@@ -72,5 +72,6 @@ export function summarizeExam(exam: MockExam): ExamSummary {
   return {
     ...pick(exam, ['id', 'level', 'examNumber']),
     tasks: [...exam.reading, ...exam.listening].map(task => pick(task, ['id', 'test', 'taskNumber', 'genre'])),
+    writing: exam.writing.map(task => pick(task, ['id', 'taskNumber'])),
   };
 }

@@ -24,6 +24,7 @@ export interface LocalValues {
   [key: `remainingSeconds:${string}`]: number;
   [key: `playCount:${string}`]: number;
   [key: `drafts:${string}`]: Partial<Record<string, Writing>>;
+  [key: `practiceDraft:${string}`]: Writing;
   [key: `notes:${string}`]: string;
   [key: `unsentTurn:${string}`]: UnsentTurn;
 }

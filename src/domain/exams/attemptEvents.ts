@@ -63,12 +63,16 @@ export function createWritingSubmissionEvents(
   exam: MockExam,
   drafts: ExamAttempt['writings'],
 ): NewStudyEvent[] {
+  const isBlank = (taskId: string): boolean => !drafts[taskId]?.text.trim();
   const taskEvents = exam.writing.flatMap(({ id: taskId, taskNumber }): AttemptEventData[] => {
-    const writing = drafts[taskId] ?? EMPTY_WRITING;
-    const savedEvent: AttemptEventData = { type: 'writingSaved', taskId, ...writing };
-    return writing.text.trim() === ''
+    const savedEvent: AttemptEventData = { type: 'writingSaved', taskId, ...(drafts[taskId] ?? EMPTY_WRITING) };
+    return isBlank(taskId)
       ? [savedEvent, { type: 'taskRated', test: 'writing', taskNumber, rating: { bands: {} } }]
       : [savedEvent];
   });
-  return createAttemptEvents(attempt, ...taskEvents, { type: 'testSubmitted', test: 'writing' });
+  const completedTasks = exam.writing.filter(task => !isBlank(task.id));
+  return [
+    ...createAttemptEvents(attempt, ...taskEvents, { type: 'testSubmitted', test: 'writing' }),
+    ...completedTasks.map(task => createLessonCompletedEvent('writing', { id: task.id, level: exam.level })),
+  ];
 }

@@ -44,6 +44,7 @@ export interface ExamSummary {
   level: Level;
   examNumber: number;
   tasks: ExamTaskSummary[];
+  writing: Pick<WritingTask, 'id' | 'taskNumber'>[];
 }
 
 export interface MockExam extends Omit<ExamSummary, 'tasks'>, Record<ObjectiveTestName, ExamTask[]> {

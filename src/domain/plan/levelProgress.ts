@@ -34,17 +34,25 @@ export function findNextLessons({
   completedLessonIds,
 }: LevelProgress): PlannerInput['nextLessons'] {
   const isUncompleted = (lesson: { id: string }): boolean => !completedLessonIds.has(lesson.id);
+  // Tasks come from the last exam first, so that the first ones stay unseen for a timed attempt.
+  const practiceExams = [...exams].reverse();
 
   function findNextTask(test: ObjectiveTestName): LessonStep | undefined {
     const minutes = Math.ceil(EXAM_FORMATS[level].minutes[test] / EXAM_FORMATS[level][test].length);
-    // Tasks come from the last exam first, so that the first ones stay unseen for a timed attempt.
-    return [...exams]
-      .reverse()
-      .flatMap(exam =>
-        exam.tasks
-          .filter(task => task.test === test && isUncompleted(task))
-          .map((task): LessonStep => ({ kind: 'examTask', lessonId: task.id, examId: exam.id, task, minutes })),
-      )[0];
+    return practiceExams.flatMap(exam =>
+      exam.tasks
+        .filter(task => task.test === test && isUncompleted(task))
+        .map((task): LessonStep => ({ kind: 'examTask', lessonId: task.id, examId: exam.id, task, minutes })),
+    )[0];
+  }
+
+  function findNextWritingTask(): LessonStep | undefined {
+    return practiceExams.flatMap(({ id: examId, writing }) => {
+      const minutes = Math.ceil(EXAM_FORMATS[level].minutes.writing / writing.length);
+      return writing
+        .filter(isUncompleted)
+        .map(({ id, taskNumber }): LessonStep => ({ kind: 'writing', lessonId: id, examId, taskNumber, minutes }));
+    })[0];
   }
 
   const countCompletedOfTask = ({ taskNumber }: OralCardSummary): number =>
@@ -64,6 +72,7 @@ export function findNextLessons({
     },
     speaking: oralCard && { kind: 'speaking', lessonId: oralCard.id, minutes: getOralTaskFormat(oralCard).maxMinutes },
     readingTask: findNextTask('reading'),
+    writing: findNextWritingTask(),
     listeningTask: findNextTask('listening'),
   };
 }

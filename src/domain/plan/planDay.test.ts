@@ -22,6 +22,7 @@ const INPUT: PlannerInput = {
     grammar: { kind: 'grammar', lessonId: 'course', minutes: 6 },
     reading: { kind: 'reading', lessonId: 'course', minutes: 6 },
     readingTask: { ...EXAM_STEP, lessonId: 'group-1' },
+    writing: { kind: 'writing', lessonId: 'group-1', examId: 'exam', taskNumber: 1, minutes: 13 },
     listeningTask: { ...EXAM_STEP, lessonId: 'group-2' },
     speaking: { kind: 'speaking', lessonId: 'group-2', minutes: 3 },
   },
@@ -53,10 +54,24 @@ it('puts the weaker group first on two days of three', () => {
   expect(countDaysStartingWith('group-2', { daysUntilExam: 10, weakerGroupIndex: 1 })).toBe(28);
 });
 
+it('starts with each of the four tests in turn before the exam', () => {
+  const firstSteps = range(4).map(dayNumber => planDay({ ...INPUT, daysUntilExam: 10, dayNumber })[0]);
+
+  const { readingTask, writing, listeningTask, speaking } = INPUT.nextLessons;
+  expect(firstSteps).toEqual([readingTask, writing, listeningTask, speaking]);
+});
+
 it('shortens the reviews to fit a long task of the weaker group', () => {
   const nextLessons = { ...INPUT.nextLessons, readingTask: { ...EXAM_STEP, lessonId: 'group-1', minutes: 18 } };
 
-  const steps = planDay({ ...INPUT, nextLessons, daysUntilExam: 10, weakerGroupIndex: 0, dueCardCount: 40 });
+  const steps = planDay({
+    ...INPUT,
+    nextLessons,
+    dayNumber: 0,
+    daysUntilExam: 10,
+    weakerGroupIndex: 0,
+    dueCardCount: 40,
+  });
 
   expect(steps).toMatchObject([{ kind: 'review', minutes: 2 }, { lessonId: 'group-1' }]);
 });

@@ -12,6 +12,11 @@ const MAX_NEW_WORD_SHARE = 0.25;
 const MAX_NEW_WORD_MINUTES = 10;
 const FINAL_PHASE_DAYS = 21;
 const EXAM_PHASE_DAYS = 60;
+// These tasks can be longer than the whole plan. A shorter activity of the same exam group then replaces them.
+const FALLBACK_ACTIVITIES: Partial<Record<LessonActivity, LessonActivity[]>> = {
+  writing: ['readingTask', 'reading'],
+  readingTask: ['reading'],
+};
 
 function rotate<T>(items: T[], offset: number): T[] {
   const index = offset % items.length;
@@ -28,7 +33,7 @@ function orderActivities({ dayNumber, daysUntilExam, weakerGroupIndex }: Planner
   const examPeriodDays = getExamPeriodDays(daysUntilExam);
   const periodNumber = Math.floor(dayNumber / examPeriodDays);
   const groupActivities: LessonActivity[][] = [
-    ['readingTask', 'readingTask'],
+    ['readingTask', 'writing'],
     ['listeningTask', 'speaking'],
   ];
   // The weaker group is listed twice, so it comes first twice as often.
@@ -36,10 +41,10 @@ function orderActivities({ dayNumber, daysUntilExam, weakerGroupIndex }: Planner
     ...groupActivities.flat(),
     ...(weakerGroupIndex === undefined ? [] : (groupActivities[weakerGroupIndex] ?? [])),
   ];
-  // A reading task can be longer than the whole plan. A reading text then takes its turn.
-  const examActivities = rotate(examCycle, periodNumber).flatMap((activity): LessonActivity[] =>
-    activity === 'readingTask' ? [activity, 'reading'] : [activity],
-  );
+  const examActivities = rotate(examCycle, periodNumber).flatMap(activity => [
+    activity,
+    ...(FALLBACK_ACTIVITIES[activity] ?? []),
+  ]);
   const courseActivities = rotate<LessonActivity>(['grammar', 'reading'], dayNumber - periodNumber);
   return uniq(
     dayNumber % examPeriodDays === 0

@@ -6,7 +6,7 @@ const WORDS = [
   { id: 'adiós', topic: 'communication' as const },
 ];
 
-it('starts a beginner with greetings', () => {
+it('starts a beginner with the communication topic', () => {
   expect(selectNextTopic(WORDS, new Set())).toBe('communication');
 });
 

@@ -2,7 +2,7 @@ import { countBy, minBy } from 'es-toolkit';
 
 import { TOPICS, type Topic } from '../lexicon';
 
-/** Returns the topic with the smallest share of learned words. A tie goes to the first of TOPICS, which is greetings. */
+/** Returns the topic with the smallest share of learned words. A tie goes to the first of TOPICS. */
 export function selectNextTopic(
   words: { id: string; topic: Topic }[],
   learnedEntryIds: ReadonlySet<string>,

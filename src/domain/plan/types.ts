@@ -4,7 +4,9 @@ export const DAILY_MINUTE_OPTIONS = [10, 15, 20, 30, 45, 60] as const;
 
 /** A step that is complete once the lesson with lessonId is. */
 export type LessonStep = { minutes: number; lessonId: string } & (
-  { kind: 'grammar' | 'reading' | 'speaking' } | { kind: 'examTask'; examId: string; task: ExamTaskSummary }
+  | { kind: 'grammar' | 'reading' | 'speaking' }
+  | { kind: 'examTask'; examId: string; task: ExamTaskSummary }
+  | { kind: 'writing'; examId: string; taskNumber: number }
 );
 
 /** A step that is complete once the learner has done itemCount items today. */
@@ -27,7 +29,9 @@ export interface PlannerInput {
   newWordCount: number;
   mistakeCount: number;
   /** The next uncompleted lesson of each activity, among those that the learner can open. */
-  nextLessons: Partial<Record<'grammar' | 'reading' | 'readingTask' | 'listeningTask' | 'speaking', LessonStep>>;
+  nextLessons: Partial<
+    Record<'grammar' | 'reading' | 'readingTask' | 'writing' | 'listeningTask' | 'speaking', LessonStep>
+  >;
 }
 
 /** The number of new words in a session that is not part of the plan. */

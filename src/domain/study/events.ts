@@ -6,7 +6,7 @@ import type { Level } from '../levels';
 import type { EntrySummary, Topic } from '../lexicon';
 import type { Question, QuestionSource } from './questions';
 
-export type LessonKind = 'grammar' | 'reading' | 'examTask' | 'speaking' | 'mistakes';
+export type LessonKind = 'grammar' | 'reading' | 'examTask' | 'writing' | 'speaking' | 'mistakes';
 
 /** subjectId is an entry id. */
 export type WordEventData =

@@ -1,20 +1,19 @@
-import { xor } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Button, Column, Icon, Touchable } from '../../components/atoms';
-import { ListRow, SegmentedControl, TitledCard } from '../../components/molecules';
+import { AppText, Button, Column } from '../../components/atoms';
+import { SegmentedControl, TitledCard } from '../../components/molecules';
 import type { ExamAttempt } from '../../domain/exams/attempt';
 import { createAttemptEvents } from '../../domain/exams/attemptEvents';
 import { BANDS, listCriteria, type RatedTestName } from '../../domain/exams/ratingScales';
 import type { TranslatedText } from '../../domain/lessons';
 import { useAppendEvents } from '../../hooks/data/useAppendEvents';
 import { useAppNavigation } from '../../navigation/types';
+import { PointChecklist } from './PointChecklist';
 
 interface SelfRatingFormProps {
   attempt: ExamAttempt;
   test: RatedTestName;
   taskNumber: number;
-  /** The task's required points, as a checklist that guides the rating. */
   points: TranslatedText[];
 }
 
@@ -23,7 +22,6 @@ export function SelfRatingForm({ attempt, test, taskNumber, points }: SelfRating
   const navigation = useAppNavigation();
   const appendEvents = useAppendEvents();
   const criteria = listCriteria(attempt.level, test);
-  const [coveredPoints, setCoveredPoints] = useState<string[]>([]);
   const [bands, setBands] = useState(attempt.ratings[test][taskNumber]?.bands ?? {});
 
   const saveRating = (): void =>
@@ -34,27 +32,7 @@ export function SelfRatingForm({ attempt, test, taskNumber, points }: SelfRating
 
   return (
     <>
-      <TitledCard title={t('rating.checklist', { done: coveredPoints.length, total: points.length })}>
-        <Column>
-          {points.map(({ es, zh }) => {
-            const isCovered = coveredPoints.includes(es);
-            return (
-              <Touchable
-                key={es}
-                role="checkbox"
-                aria-checked={isCovered}
-                onPress={() => setCoveredPoints(xor(coveredPoints, [es]))}
-              >
-                <ListRow
-                  leading={<Icon name={isCovered ? 'checkCircle' : 'circle'} color={isCovered ? 'lime' : 'neutral'} />}
-                  title={<AppText language="es">{es}</AppText>}
-                  subtitle={zh}
-                />
-              </Touchable>
-            );
-          })}
-        </Column>
-      </TitledCard>
+      <PointChecklist points={points} />
       <TitledCard title={t('rating.selfRating')}>
         <AppText variant="caption" color="neutral">
           {t('rating.bandsHint', { level: attempt.level })}

@@ -11,6 +11,33 @@ import { useCompletedLessonIds, useDocumentQuery } from '../../../hooks/data/use
 import { useAppNavigation, type ScreenProps } from '../../../navigation/types';
 import { ACTIVITY_STYLES } from '../../../theme/activities';
 
+interface TaskRowProps {
+  taskNumber: number;
+  name: string;
+  lengthText: string;
+  isCompleted: boolean;
+  onPress: () => void;
+}
+
+function TaskRow({ taskNumber, name, lengthText, isCompleted, onPress }: TaskRowProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      title={<AppText>{`Tarea ${taskNumber} · ${name}`}</AppText>}
+      detail={
+        isCompleted ? (
+          <Icon name="checkCircle" color="lime" size={20} label={t('common.completed')} />
+        ) : (
+          <AppText variant="caption" color="neutral">
+            {lengthText}
+          </AppText>
+        )
+      }
+      onPress={onPress}
+    />
+  );
+}
+
 function ExamOverview({ exam }: { exam: MockExam }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -51,19 +78,24 @@ function ExamOverview({ exam }: { exam: MockExam }): ReactElement {
           />
           {(test === 'reading' || test === 'listening') &&
             exam[test].map(task => (
-              <ListRow
+              <TaskRow
                 key={task.id}
-                title={<AppText>{`Tarea ${task.taskNumber} · ${t(`exams.genres.${task.genre}`)}`}</AppText>}
-                detail={
-                  completedLessonIds.has(task.id) ? (
-                    <Icon name="checkCircle" color="lime" size={20} label={t('common.completed')} />
-                  ) : (
-                    <AppText variant="caption" color="neutral">
-                      {t('common.questions', { count: task.items.length })}
-                    </AppText>
-                  )
-                }
+                taskNumber={task.taskNumber}
+                name={t(`exams.genres.${task.genre}`)}
+                lengthText={t('common.questions', { count: task.items.length })}
+                isCompleted={completedLessonIds.has(task.id)}
                 onPress={() => navigation.navigate('TaskPractice', { examId, taskId: task.id })}
+              />
+            ))}
+          {test === 'writing' &&
+            exam.writing.map(({ id: taskId, taskNumber, words: [minWordCount, maxWordCount] }) => (
+              <TaskRow
+                key={taskId}
+                taskNumber={taskNumber}
+                name={t('writing.practice')}
+                lengthText={t('writing.wordRange', { minWordCount, maxWordCount })}
+                isCompleted={completedLessonIds.has(taskId)}
+                onPress={() => navigation.navigate('WritingPractice', { examId, taskId })}
               />
             ))}
         </ListCard>

@@ -1,57 +1,30 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/atoms';
-import { OfflineBanner, SectionHeader, TitledCard } from '../../../components/molecules';
-import { AiButton, AssessmentView, ModelAnswerCard, TappableText, TextDifference } from '../../../components/organisms';
 import { GatedScreen, Screen } from '../../../components/templates';
 import { EMPTY_WRITING } from '../../../domain/exams/attemptEvents';
-import { applyCorrections } from '../../../domain/study/applyCorrections';
+import { getWritingPrompt, getWritingTask } from '../../../domain/exams/writingTasks';
+import { formatWritingTaskTitle } from '../../../i18n/formatters';
 import type { ScreenProps } from '../../../navigation/types';
 import { SelfRatingForm } from '../SelfRatingForm';
 import { useAttemptQuery, type AttemptProps } from '../useAttempts';
-import { useWritingAssessment } from './hooks/useWritingAssessment';
+import { WritingFeedback } from '../WritingFeedback';
 
 function WritingRating({ exam, attempt, taskId }: AttemptProps & { taskId: string }): ReactElement {
   const { t } = useTranslation();
-  const task = exam.writing.find(({ id }) => id === taskId);
+  const task = getWritingTask(exam, taskId);
   const writing = attempt.writings[taskId] ?? EMPTY_WRITING;
-  const prompt = task?.prompts[writing.promptIndex];
-  if (!task || !prompt)
-    throw new RangeError(`exam ${exam.id} has no task "${taskId}" with promptIndex ${writing.promptIndex}`);
-  const { assessment, isPending, requestAssessment } = useWritingAssessment(attempt, task, writing);
-  const isBlank = writing.text.trim() === '';
-
+  const { requiredPoints } = getWritingPrompt(task, writing.promptIndex);
   return (
-    <Screen title={`${t('activities.writing')} Tarea ${task.taskNumber}`}>
-      <TitledCard title={t('writing.yourText')}>
-        {isBlank ? (
-          <AppText color="neutral">{t('writing.blank')}</AppText>
-        ) : (
-          <TextDifference
-            original={writing.text}
-            corrected={applyCorrections(writing.text, assessment?.corrections ?? [])}
-          />
-        )}
-      </TitledCard>
-      {assessment && (
-        <>
-          <AssessmentView assessment={assessment} level={exam.level} test="writing" />
-          <TitledCard isAi title={t('writing.improved')}>
-            <TappableText markup={assessment.improved_text} />
-          </TitledCard>
-        </>
-      )}
-      {!assessment && !isBlank && (
-        <>
-          <OfflineBanner feature="ai" />
-          <AiButton label={t('writing.getFeedback')} isLoading={isPending} onPress={requestAssessment} />
-          <SectionHeader title={t('writing.orRateYourself')} />
-        </>
-      )}
-      <ModelAnswerCard text={prompt.modelAnswer} />
-      {!assessment && !isBlank && (
-        <SelfRatingForm attempt={attempt} test="writing" taskNumber={task.taskNumber} points={prompt.requiredPoints} />
-      )}
+    <Screen title={formatWritingTaskTitle(t, task)}>
+      <WritingFeedback
+        exam={exam}
+        task={task}
+        writing={writing}
+        attemptId={attempt.id}
+        selfAssessment={
+          <SelfRatingForm attempt={attempt} test="writing" taskNumber={task.taskNumber} points={requiredPoints} />
+        }
+      />
     </Screen>
   );
 }

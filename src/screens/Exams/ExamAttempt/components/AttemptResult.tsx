@@ -6,7 +6,7 @@ import { ListCard, ListRow, SectionHeader } from '../../../../components/molecul
 import { Screen } from '../../../../components/templates';
 import { countCorrectItems } from '../../../../domain/exams/scoring';
 import { countWords } from '../../../../domain/spanish/text';
-import { formatExamTaskTitle } from '../../../../i18n/formatters';
+import { formatExamTaskTitle, formatWritingTaskTitle } from '../../../../i18n/formatters';
 import { useAppNavigation } from '../../../../navigation/types';
 import { ACTIVITY_STYLES } from '../../../../theme/activities';
 import type { AttemptProps } from '../../useAttempts';
@@ -54,7 +54,7 @@ export function AttemptResult({ exam, attempt }: AttemptProps): ReactElement {
                 <ListRow
                   key={taskId}
                   leading={<IconTile {...ACTIVITY_STYLES.writing} />}
-                  title={`${t('activities.writing')} Tarea ${taskNumber}`}
+                  title={formatWritingTaskTitle(t, { taskNumber })}
                   subtitle={t('writing.length', { count: countWords(attempt.writings[taskId]?.text ?? '') })}
                   detail={<RatingBadge rating={rating} />}
                   onPress={() => navigation.navigate('WritingRating', { attemptId: attempt.id, taskId })}

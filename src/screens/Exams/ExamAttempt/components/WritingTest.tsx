@@ -11,8 +11,9 @@ import { createWritingSubmissionEvents, EMPTY_WRITING } from '../../../../domain
 import { useAppendEvents } from '../../../../hooks/data/useAppendEvents';
 import { useInitialLocalValueQuery, useStoredState } from '../../../../hooks/data/useLocalValue';
 import type { AttemptProps } from '../../useAttempts';
+import { WritingEditor } from '../../WritingEditor';
+import { LimitedRecordingPlayer } from './LimitedRecordingPlayer';
 import { TestTimer } from './TestTimer';
-import { WritingEditor } from './WritingEditor';
 
 function WritingTasks({
   exam,
@@ -57,10 +58,10 @@ function WritingTasks({
       />
       {task && (
         <WritingEditor
-          attempt={attempt}
           task={task}
           writing={drafts[task.id] ?? EMPTY_WRITING}
           onChange={writing => setDrafts({ ...drafts, [task.id]: writing })}
+          renderRecording={recording => <LimitedRecordingPlayer attempt={attempt} recording={recording} />}
         />
       )}
       {taskIndex < exam.writing.length - 1 ? (

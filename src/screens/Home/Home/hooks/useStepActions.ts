@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { isChinese } from '../../../../domain/languages';
 import { useUiLanguage } from '../../../../i18n/useUiLanguage';
-import { formatExamTaskTitle } from '../../../../i18n/formatters';
+import { formatExamTaskTitle, formatWritingTaskTitle } from '../../../../i18n/formatters';
 import { useAppNavigation } from '../../../../navigation/types';
 import type { DailyPlan, TrackedStep } from '../../../../services/study/dailyPlan';
 
@@ -57,6 +57,12 @@ export function useStepActions({ steps, progress }: DailyPlan): StepAction[] {
           step,
           title: getLessonTitle(step.lessonId),
           openStep: () => navigation.navigate('OralTask', { cardId: step.lessonId }),
+        };
+      case 'writing':
+        return {
+          step,
+          title: formatWritingTaskTitle(t, step),
+          openStep: () => navigation.navigate('WritingPractice', { examId: step.examId, taskId: step.lessonId }),
         };
       case 'examTask':
         return {

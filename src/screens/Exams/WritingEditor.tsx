@@ -1,28 +1,28 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { TEXT_LIMITS } from '../../../../api/textLimits';
-import { Badge, Card } from '../../../../components/atoms';
-import { ChipGroup, SectionHeader, SpanishInput } from '../../../../components/molecules';
-import { ChartCard, Passages, TaskInstructions } from '../../../../components/organisms';
-import type { ExamAttempt, Writing } from '../../../../domain/exams/attempt';
-import type { WritingTask } from '../../../../domain/exams/types';
-import { countWords } from '../../../../domain/spanish/text';
-import { formatLengthError } from '../../../../i18n/formatters';
-import { LimitedRecordingPlayer } from './LimitedRecordingPlayer';
+import { TEXT_LIMITS } from '../../api/textLimits';
+import { Badge, Card } from '../../components/atoms';
+import { ChipGroup, SectionHeader, SpanishInput } from '../../components/molecules';
+import { ChartCard, Passages, TaskInstructions } from '../../components/organisms';
+import type { Writing } from '../../domain/exams/attempt';
+import type { WritingTask } from '../../domain/exams/types';
+import type { Recording } from '../../domain/exercises/types';
+import { countWords } from '../../domain/spanish/text';
+import { formatLengthError } from '../../i18n/formatters';
 
 interface WritingEditorProps {
-  attempt: ExamAttempt;
   task: WritingTask;
   writing: Writing;
   onChange: (writing: Writing) => void;
+  renderRecording: (recording: Recording) => ReactElement;
 }
 
 export function WritingEditor({
-  attempt,
   task: { prompts, words },
   writing,
   onChange,
+  renderRecording,
 }: WritingEditorProps): ReactElement {
   const { t } = useTranslation();
   const prompt = prompts[writing.promptIndex];
@@ -49,7 +49,7 @@ export function WritingEditor({
         </Card>
       )}
       {prompt?.chart && <ChartCard chart={prompt.chart} />}
-      {prompt?.recording && <LimitedRecordingPlayer attempt={attempt} recording={prompt.recording} />}
+      {prompt?.recording && renderRecording(prompt.recording)}
       <SectionHeader
         title={t('writing.yourText')}
         action={
