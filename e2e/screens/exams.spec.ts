@@ -48,6 +48,9 @@ test('writing practice', async ({ phone, t, captureScreen }) => {
   await phone.pressButton(t('writing.getFeedback'));
   await phone.getText(t('writing.improved')).waitFor();
   await captureScreen('writing-practice-feedback');
+  await phone.pressButton(t('writing.revise'));
+  await phone.getButton(t('writing.check')).scrollIntoViewIfNeeded();
+  await captureScreen('writing-practice-revision');
 });
 
 test('gapped text', async ({ phone, t, captureScreen }) => {

@@ -1,5 +1,6 @@
 import sql, { empty } from 'sql-template-tag';
 import type { ApiSchemas } from '../../api/types';
+import type { Writing } from '../../domain/exams/attempt';
 import type { Level } from '../../domain/levels';
 import type { CurriculumTopic } from '../../domain/lexicon';
 import type { OralCardSummary } from '../../domain/speaking/oralTasks';
@@ -29,8 +30,8 @@ export interface AiResults {
   pronunciationFeedback: { transcript: string; reply: ApiSchemas['PronunciationFeedback'] };
   /** subjectId is a level. */
   dialogue: { level: Level; topic: CurriculumTopic; reply: ApiSchemas['Dialogue'] };
-  /** subjectId is an attempt id and a task id. */
-  writingAssessment: { reply: ApiSchemas['WritingAssessment'] };
+  /** subjectId is a task id, prefixed with the attempt id in a mock exam. */
+  writingAssessment: { writing: Writing; reply: ApiSchemas['WritingAssessment'] };
   /** subjectId is an oral card id, or the attempt id in a mock exam. */
   conversation: ConversationResult;
 }

@@ -10,6 +10,11 @@ export interface UnsentTurn {
   text: string;
 }
 
+export interface PracticeDraft {
+  writing: Writing;
+  isSubmitted: boolean;
+}
+
 /** Small values that stay on this phone. */
 export interface LocalValues {
   ownerAccountId: string;
@@ -24,7 +29,7 @@ export interface LocalValues {
   [key: `remainingSeconds:${string}`]: number;
   [key: `playCount:${string}`]: number;
   [key: `drafts:${string}`]: Partial<Record<string, Writing>>;
-  [key: `practiceDraft:${string}`]: Writing;
+  [key: `practiceDraft:${string}`]: PracticeDraft;
   [key: `notes:${string}`]: string;
   [key: `unsentTurn:${string}`]: UnsentTurn;
 }

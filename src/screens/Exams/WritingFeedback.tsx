@@ -43,7 +43,7 @@ export function WritingFeedback({ selfAssessment, ...submission }: WritingFeedba
         <>
           <OfflineBanner feature="ai" />
           <AiButton label={t('writing.getFeedback')} isLoading={isPending} onPress={requestAssessment} />
-          <SectionHeader title={t('writing.orRateYourself')} />
+          <SectionHeader title={t('writing.orCompare')} />
         </>
       )}
       <ModelAnswerCard text={getWritingPrompt(task, writing.promptIndex).modelAnswer} />

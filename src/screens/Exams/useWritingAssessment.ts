@@ -15,7 +15,10 @@ export interface WritingSubmission {
 }
 
 interface WritingAssessmentState {
+  /** Undefined until the current revision of the text is assessed. */
   assessment: ApiSchemas['WritingAssessment'] | undefined;
+  /** The corrections of the last assessed revision. */
+  latestCorrections: ApiSchemas['Correction'][];
   isPending: boolean;
   requestAssessment: () => void;
 }
@@ -23,15 +26,18 @@ interface WritingAssessmentState {
 export function useWritingAssessment({ exam, task, writing, attemptId }: WritingSubmission): WritingAssessmentState {
   const runtime = useRuntime();
   const { promptIndex, text } = writing;
-  // A practice text can be revised, and each revision has its own assessment.
-  const subjectId = attemptId ? `${attemptId}:${task.id}` : `${task.id}:${promptIndex}:${text}`;
+  const subjectId = attemptId ? `${attemptId}:${task.id}` : task.id;
   const request = useAiRequest('/ai/writing', subjectId, async reply => {
-    await storeAiResult(runtime, 'writingAssessment', subjectId, { reply });
+    await storeAiResult(runtime, 'writingAssessment', subjectId, { writing, reply });
     const ratingEvents = attemptId ? [createAiRatingEvent(attemptId, 'writing', task.taskNumber, reply)] : [];
     await runtime.studyLog.appendEvents([...ratingEvents, ...createCorrectionEvents(reply.corrections)]);
   });
+  const latestResult = useAiSessionsQuery('writingAssessment', subjectId).data?.[0]?.result;
+  const isAssessed =
+    latestResult?.writing.promptIndex === promptIndex && latestResult.writing.text.trim() === text.trim();
   return {
-    assessment: useAiSessionsQuery('writingAssessment', subjectId).data?.[0]?.result.reply,
+    assessment: isAssessed ? latestResult.reply : undefined,
+    latestCorrections: latestResult?.reply.corrections ?? [],
     isPending: request.isPending,
     requestAssessment: () =>
       request.sendRequest({ exam_id: exam.id, task_id: task.id, prompt_index: promptIndex, text }),

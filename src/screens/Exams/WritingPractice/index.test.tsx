@@ -5,15 +5,21 @@ import { TEXT_LIMITS } from '../../../api/textLimits';
 import { listCompletedLessonIds } from '../../../database/user/progress';
 
 const TEXT = 'Hola, Ana. Soy en Madrid.';
+const CORRECTION = {
+  original: 'Soy en',
+  corrected: 'Estoy en',
+  reason: 'Location takes another verb.',
+  grammar_id: null,
+};
 const ASSESSMENT = {
   summary: 'A clear message.',
   ratings: [{ criterion: 'overall', band: 2, evidence: 'Hola, Ana.' }],
-  corrections: [],
+  corrections: [CORRECTION],
   improved_text: 'Hola, Ana. Estoy en Madrid.',
 };
 
 function openTask() {
-  return pressButton(/^Tarea 2 · Write/);
+  return pressButton(/^Tarea 2 · Writing practice/);
 }
 
 async function writeText(text: string) {
@@ -59,14 +65,22 @@ it.each([
   expect(screen.getByRole('button', { name: 'Check my text' })).toBeDisabled();
 });
 
-it('keeps the assessment of an unchanged text', async () => {
+it('reopens a submitted text with its assessment', async () => {
   await assessText();
 
   await pressButton('Done');
   await openTask();
-  await pressButton('Check my text');
 
   expect(screen.getByText(ASSESSMENT.summary)).toBeOnTheScreen();
+});
+
+it('keeps the corrections visible during a revision', async () => {
+  await assessText();
+
+  await pressButton('Revise my text');
+  await enterText('Your text', 'Hola, Ana.');
+
+  expect(screen.getByText(CORRECTION.reason)).toBeOnTheScreen();
 });
 
 it('does not apply the assessment to a revised text', async () => {

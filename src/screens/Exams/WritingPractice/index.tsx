@@ -1,10 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TEXT_LIMITS } from '../../../api/textLimits';
 import { Button } from '../../../components/atoms';
-import { RecordingPlayer } from '../../../components/organisms';
+import { CorrectionCard, RecordingPlayer } from '../../../components/organisms';
 import { GatedScreen, QueryScreen, Screen } from '../../../components/templates';
-import type { Writing } from '../../../domain/exams/attempt';
+import type { PracticeDraft } from '../../../database/user/localValues';
 import { EMPTY_WRITING } from '../../../domain/exams/attemptEvents';
 import type { MockExam, WritingTask } from '../../../domain/exams/types';
 import { getWritingPrompt, getWritingTask } from '../../../domain/exams/writingTasks';
@@ -15,13 +15,16 @@ import { useInitialLocalValueQuery, useStoredState } from '../../../hooks/data/u
 import { formatWritingTaskTitle } from '../../../i18n/formatters';
 import { useAppNavigation, type ScreenProps } from '../../../navigation/types';
 import { PointChecklist } from '../PointChecklist';
+import { useWritingAssessment } from '../useWritingAssessment';
 import { WritingEditor } from '../WritingEditor';
 import { WritingFeedback } from '../WritingFeedback';
+
+const EMPTY_DRAFT: PracticeDraft = { writing: EMPTY_WRITING, isSubmitted: false };
 
 interface WritingPracticeProps {
   exam: MockExam;
   task: WritingTask;
-  initialDraft: Writing;
+  initialDraft: PracticeDraft;
 }
 
 function WritingPractice({ exam, task, initialDraft }: WritingPracticeProps): ReactElement {
@@ -29,39 +32,52 @@ function WritingPractice({ exam, task, initialDraft }: WritingPracticeProps): Re
   const navigation = useAppNavigation();
   const appendEvents = useAppendEvents();
   const [draft, setDraft] = useStoredState(`practiceDraft:${task.id}`, initialDraft);
-  const [isEditing, setIsEditing] = useState(true);
+  const { writing, isSubmitted } = draft;
+  const { latestCorrections } = useWritingAssessment({ exam, task, writing });
 
-  const completeTask = (): void =>
+  const submitText = (): void =>
     appendEvents.mutate([createLessonCompletedEvent('writing', { id: task.id, level: exam.level })], {
-      onSuccess: () => setIsEditing(false),
+      onSuccess: () => setDraft({ writing, isSubmitted: true }),
     });
 
+  const footer = isSubmitted && (
+    <>
+      <Button
+        variant="muted"
+        icon="pen"
+        label={t('writing.revise')}
+        onPress={() => setDraft({ writing, isSubmitted: false })}
+      />
+      <Button label={t('common.done')} onPress={() => navigation.goBack()} />
+    </>
+  );
+
   return (
-    <Screen title={formatWritingTaskTitle(t, task)} backIcon="close" scrollKey={String(isEditing)}>
-      {isEditing ? (
+    <Screen title={formatWritingTaskTitle(t, task)} backIcon="close" scrollKey={String(isSubmitted)} footer={footer}>
+      {isSubmitted ? (
+        <WritingFeedback
+          exam={exam}
+          task={task}
+          writing={writing}
+          selfAssessment={<PointChecklist points={getWritingPrompt(task, writing.promptIndex).requiredPoints} />}
+        />
+      ) : (
         <>
           <WritingEditor
             task={task}
-            writing={draft}
-            onChange={setDraft}
+            writing={writing}
+            onChange={newWriting => setDraft({ writing: newWriting, isSubmitted: false })}
             renderRecording={recording => <RecordingPlayer recording={recording} level={exam.level} />}
           />
           <Button
             label={t('writing.check')}
-            isDisabled={draft.text.trim() === '' || draft.text.length > TEXT_LIMITS.learnerText}
-            onPress={completeTask}
+            isDisabled={writing.text.trim() === '' || writing.text.length > TEXT_LIMITS.learnerText}
+            isLoading={appendEvents.isPending}
+            onPress={submitText}
           />
-        </>
-      ) : (
-        <>
-          <WritingFeedback
-            exam={exam}
-            task={task}
-            writing={draft}
-            selfAssessment={<PointChecklist points={getWritingPrompt(task, draft.promptIndex).requiredPoints} />}
-          />
-          <Button variant="muted" icon="pen" label={t('writing.revise')} onPress={() => setIsEditing(true)} />
-          <Button label={t('common.done')} onPress={() => navigation.goBack()} />
+          {latestCorrections.map((correction, index) => (
+            <CorrectionCard key={index} correction={correction} />
+          ))}
         </>
       )}
     </Screen>
@@ -71,7 +87,7 @@ function WritingPractice({ exam, task, initialDraft }: WritingPracticeProps): Re
 function StoredDraftLoader({ exam, task }: Omit<WritingPracticeProps, 'initialDraft'>): ReactElement {
   return (
     <QueryScreen query={useInitialLocalValueQuery(`practiceDraft:${task.id}`)}>
-      {draft => <WritingPractice exam={exam} task={task} initialDraft={draft ?? EMPTY_WRITING} />}
+      {draft => <WritingPractice exam={exam} task={task} initialDraft={draft ?? EMPTY_DRAFT} />}
     </QueryScreen>
   );
 }
