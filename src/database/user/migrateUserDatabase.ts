@@ -4,8 +4,6 @@ import { MIGRATIONS } from './migrations';
 
 /** Applies each pending migration in its own transaction, so that a failure leaves the previous version intact. */
 export async function migrateUserDatabase(database: SqlDatabase, migrations = MIGRATIONS): Promise<void> {
-  // 16 MB. The indexes of a long study log do not fit in the default 2 MB, which slows a first sync.
-  await database.query(sql`PRAGMA cache_size = -16000`);
   await database.executeBatch([sql`CREATE TABLE IF NOT EXISTS applied_migration (version INTEGER PRIMARY KEY)`]);
   const appliedMigrations = await database.query(sql`SELECT version FROM applied_migration`);
   for (const [index, statements] of migrations.entries()) {

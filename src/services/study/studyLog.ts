@@ -1,5 +1,5 @@
 import { chunk } from 'es-toolkit';
-import uuid from 'react-native-uuid';
+import { uuidv7 } from 'uuidv7';
 import type { SqlDatabase } from '../../database/types';
 import { clearUserData } from '../../database/user/clearUserData';
 import { buildSetLocalValueStatement, getLocalValue, setLocalValue } from '../../database/user/localValues';
@@ -33,7 +33,8 @@ export class StudyLog {
   appendEvents(newEvents: NewStudyEvent[]): Promise<string[]> {
     const events = newEvents.map(event => ({
       ...event,
-      id: uuid.v4(),
+      // Time-ordered ids are appended to the id index. With random ids, each synced page rewrites most of that index.
+      id: uuidv7(),
       occurredAt: this.clock.getTime(),
       serverSequence: null,
     }));
