@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -44,6 +45,8 @@ def create_app(settings: Settings, store_verifiers: StoreVerifiers) -> FastAPI:
     @asynccontextmanager
     async def provide_resources(_app: FastAPI) -> AsyncIterator[dict[str, Resources]]:
         async with open_resources(settings, store_verifiers) as resources:
+            # Without this, each full garbage collection scans the imported modules and pauses all requests.
+            gc.freeze()
             yield {"resources": resources}
 
     app = FastAPI(title=API_TITLE, version=API_VERSION, lifespan=provide_resources)
